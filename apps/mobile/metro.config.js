@@ -1,0 +1,3 @@
+const { metroConfig } = require("./metro.shared");
+
+module.exports = metroConfig(__dirname);

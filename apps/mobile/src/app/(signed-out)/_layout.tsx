@@ -1,0 +1,1 @@
+export { SignedOutLayout as default } from "../../features/app-frame/signed-out-layout";

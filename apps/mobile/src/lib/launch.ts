@@ -1,0 +1,29 @@
+import { focusManager } from "@tanstack/react-query";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+import { watchNetwork } from "./online";
+import { restoreServerClock } from "./server-clock";
+import { restoreSession } from "./session";
+import { onStoredSessionChange } from "./stored-session";
+import { restoreWantedAddress } from "./wanted-address";
+
+function watchFocus(): () => void {
+  const subscription = AppState.addEventListener("change", (state) =>
+    focusManager.setFocused(state === "active"),
+  );
+  return () => subscription.remove();
+}
+
+/** Follows the device, and is true once what the last run stored has been read. */
+export function useLaunch(): boolean {
+  const [restored, setRestored] = useState(false);
+  useEffect(watchNetwork, []);
+  useEffect(watchFocus, []);
+  useEffect(() => onStoredSessionChange(restoreSession), []);
+  useEffect(() => {
+    void Promise.allSettled([restoreSession(), restoreServerClock(), restoreWantedAddress()]).then(
+      () => setRestored(true),
+    );
+  }, []);
+  return restored;
+}

@@ -1,0 +1,15 @@
+import type { httpTransport } from "@fingerpost/contract/http";
+import { createContext } from "react";
+import { useProvided } from "./provided";
+
+/** What the entry point hands to the app. */
+export type AppServices = {
+  apiUrl: string;
+  createTransport: typeof httpTransport;
+};
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  return useProvided(ServicesContext, "The app's services");
+}

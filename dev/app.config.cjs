@@ -1,0 +1,10 @@
+const { expo } = require("@fingerpost/mobile/app.json");
+
+const inApp = (file) => `../apps/mobile/${file}`;
+
+module.exports = {
+  ...expo,
+  icon: inApp(expo.icon),
+  android: { ...expo.android, adaptiveIcon: undefined },
+  web: { ...expo.web, favicon: inApp(expo.web.favicon) },
+};

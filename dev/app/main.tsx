@@ -1,0 +1,18 @@
+// First, or Fast Refresh doesn't work in the browser.
+import "@expo/metro-runtime";
+
+import { httpTransport } from "@fingerpost/contract/http";
+import { readApiUrl } from "@fingerpost/mobile/src/lib/api-url";
+import type { AppServices } from "@fingerpost/mobile/src/lib/services";
+import { App } from "@fingerpost/mobile/src/root";
+import { registerRootComponent } from "expo";
+
+// `npm run dev` names the server. An export of this entry is served by its server.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? readApiUrl();
+
+const services: AppServices = {
+  apiUrl,
+  createTransport: httpTransport,
+};
+
+registerRootComponent(() => <App services={services} />);

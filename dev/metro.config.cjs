@@ -1,0 +1,3 @@
+const { metroConfig } = require("@fingerpost/mobile/metro.shared");
+
+module.exports = metroConfig(__dirname);
