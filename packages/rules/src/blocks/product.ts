@@ -1,0 +1,19 @@
+import * as z from "zod";
+
+import { pictureUrlSchema } from "../media";
+import { lineSchema } from "../text";
+import { defineBlock } from "./definition";
+
+export const productBlock = defineBlock({
+  schema: z.object({
+    name: lineSchema({ label: "Name" }),
+    amountMinor: z.int().positive(),
+    currency: z.string(),
+    imageUrl: pictureUrlSchema.nullish(),
+  }),
+  title: (config) => config.name,
+  tappable: () => true,
+  shown: ({ name, amountMinor, currency, imageUrl }) => ({ name, amountMinor, currency, imageUrl }),
+  takesPayment: () => true,
+  forSale: true,
+});

@@ -1,0 +1,58 @@
+import { MAX_BLOCKS_PER_PAGE } from "./limits";
+import { countOf } from "./text";
+
+export const PLAN_IDS = ["free", "starter", "pro", "premium"] as const;
+export type PlanId = (typeof PLAN_IDS)[number];
+
+export type Allowance = "pages" | "blocks" | "itemsForSale";
+
+export const PLANS: Record<PlanId, { name: string } & Record<Allowance, number>> = {
+  free: { name: "Free", pages: 1, blocks: 20, itemsForSale: 1 },
+  starter: { name: "Starter", pages: 3, blocks: Infinity, itemsForSale: 10 },
+  pro: { name: "Pro", pages: 10, blocks: Infinity, itemsForSale: Infinity },
+  premium: { name: "Premium", pages: 25, blocks: Infinity, itemsForSale: Infinity },
+};
+
+export const FEATURES = {
+  webhooks: { name: "Form webhooks", from: "pro" },
+  allFonts: { name: "All fonts", from: "pro" },
+  movingBackgrounds: { name: "Moving backgrounds", from: "premium" },
+  advancedInsights: { name: "Sources and countries", from: "premium" },
+  assist: { name: "AI Assist", from: "premium" },
+} as const satisfies Record<string, { name: string; from: PlanId }>;
+export type Feature = keyof typeof FEATURES;
+
+export interface Subscription {
+  plan: PlanId;
+  planExpiresAt: string | Date | null;
+}
+
+/** The plan in force: a paid one lapses to Free the moment it ends. */
+export function planAt({ plan, planExpiresAt }: Subscription, now: Date): PlanId {
+  return planExpiresAt !== null && new Date(planExpiresAt) <= now ? "free" : plan;
+}
+
+export function hasFeature(plan: PlanId, feature: Feature): boolean {
+  return PLAN_IDS.indexOf(plan) >= PLAN_IDS.indexOf(FEATURES[feature].from);
+}
+
+/** Why a plan can't use a feature, or null when it can. */
+export function featureRefusal(plan: PlanId, feature: Feature): string | null {
+  const { name, from } = FEATURES[feature];
+  return hasFeature(plan, feature) ? null : `${name}: this needs the ${PLANS[from].name} plan.`;
+}
+
+const ALLOWANCE_WORDS: Record<Allowance, [one: string, many: string]> = {
+  pages: ["page", "pages"],
+  blocks: ["block on a page", "blocks on a page"],
+  itemsForSale: ["product or paid link", "products or paid links"],
+};
+
+/** Why a plan with `used` of something has no room for one more, or null when it has. */
+export function allowanceRefusal(plan: PlanId, allowance: Allowance, used: number): string | null {
+  const { name, [allowance]: allowed } = PLANS[plan];
+  if (used < allowed) return null;
+  return `The ${name} plan allows ${countOf(allowed, ...ALLOWANCE_WORDS[allowance])}.`;
+}
+
+export const PAGE_FULL = `A page holds up to ${countOf(MAX_BLOCKS_PER_PAGE, "block")}.`;
