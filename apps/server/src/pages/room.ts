@@ -1,0 +1,50 @@
+import type { Queries } from "@fingerpost/database/connection";
+import { users } from "@fingerpost/database/schema/accounts";
+import { blocks, pages } from "@fingerpost/database/schema/pages";
+import { type BlockType, TYPES_FOR_SALE } from "@fingerpost/rules/block-types";
+import { MAX_BLOCKS_PER_PAGE } from "@fingerpost/rules/limits";
+import { allowanceRefusal, PAGE_FULL, planAt } from "@fingerpost/rules/plans";
+import { and, count, eq, inArray, type SQL, sql } from "drizzle-orm";
+
+import type { Member } from "../http/guard";
+import { enforcePlan } from "../http/plan-limits";
+import { invalid, notFound } from "../http/refusals";
+import { onPage } from "./load";
+
+/**
+ * Why the account has no room for one more page among those that meet `counted`, or null. It locks
+ * the account, so racing requests take turns; take this lock before a page's.
+ */
+export async function pageRefusal(
+  transaction: Queries,
+  ownerId: string,
+  now: Date,
+  counted?: SQL,
+): Promise<string | null> {
+  const [owner] = await transaction
+    .select({ plan: users.plan, planExpiresAt: users.planExpiresAt })
+    .from(users)
+    .where(eq(users.id, ownerId))
+    .for("no key update");
+  if (!owner) throw notFound("Account");
+  const used = await transaction.$count(pages, and(eq(pages.ownerId, ownerId), counted));
+  return allowanceRefusal(planAt(owner, now), "pages", used);
+}
+
+/** Call it with the page locked. */
+export async function requireRoomForBlock(
+  transaction: Queries,
+  member: Member,
+  type: BlockType,
+): Promise<void> {
+  const isForSale = inArray(blocks.type, TYPES_FOR_SALE);
+  const [used = { all: 0, forSale: 0 }] = await transaction
+    .select({ all: count(), forSale: count(sql`nullif(${isForSale}, false)`) })
+    .from(blocks)
+    .where(onPage(member.pageId));
+  if (used.all >= MAX_BLOCKS_PER_PAGE) throw invalid("blocks", PAGE_FULL);
+  enforcePlan(allowanceRefusal(member.plan, "blocks", used.all), member);
+  if (TYPES_FOR_SALE.includes(type)) {
+    enforcePlan(allowanceRefusal(member.plan, "itemsForSale", used.forSale), member);
+  }
+}

@@ -1,0 +1,7 @@
+import { customType, type PgTimestampBuilderInitial, timestamp } from "drizzle-orm/pg-core";
+
+export function instant(): PgTimestampBuilderInitial<""> {
+  return timestamp({ withTimezone: true, precision: 3 });
+}
+
+export const bytes = customType<{ data: Buffer }>({ dataType: () => "bytea" });
