@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { type AddressInfo, connect, createServer } from "node:net";
-import { SetupError } from "./setup-error";
+import { StartError } from "@fingerpost/server/start-error";
 
 export async function isListening(port: number): Promise<boolean> {
   const socket = connect({ port, host: "localhost" });
@@ -16,7 +16,7 @@ export async function isListening(port: number): Promise<boolean> {
 
 export async function requireFreePort(port: number, setting: string): Promise<void> {
   if (await isListening(port)) {
-    throw new SetupError(`Port ${port} is taken. Stop what uses it, or set ${setting} to another.`);
+    throw new StartError(`Port ${port} is taken. Stop what uses it, or set ${setting} to another.`);
   }
 }
 

@@ -1,14 +1,14 @@
 import { networkInterfaces } from "node:os";
 import { parseArgs } from "node:util";
 import { z } from "zod";
-import { SetupError } from "../setup-error";
+import { StartError } from "@fingerpost/server/start-error";
 
 const portSchema = z.coerce.number().int().min(1).max(65_535);
 
 export function readPort(name: "PORT" | "APP_PORT"): number {
   const usual = { PORT: 4000, APP_PORT: 8081 }[name];
   const port = portSchema.safeParse(process.env[name] || usual);
-  if (!port.success) throw new SetupError(`${name} must be a number from 1 to 65535.`);
+  if (!port.success) throw new StartError(`${name} must be a number from 1 to 65535.`);
   return port.data;
 }
 
@@ -20,6 +20,6 @@ export function readReach(): { lan: boolean; hostname: string } {
   const hostname = Object.values(networkInterfaces())
     .flat()
     .find((network) => network?.family === "IPv4" && !network.internal)?.address;
-  if (!hostname) throw new SetupError("--lan needs a network, and this computer is on none.");
+  if (!hostname) throw new StartError("--lan needs a network, and this computer is on none.");
   return { lan, hostname };
 }

@@ -17,8 +17,8 @@ export function ApiProvider({ children }: { children: ReactNode }): ReactNode {
         createTransport({
           baseUrl: apiUrl,
           getToken: () => tokenOf(userId),
-          onUnauthorized: () => {
-            if (tokenOf(userId)) void endSession();
+          onUnauthorized: (refused) => {
+            if (refused === tokenOf(userId)) void endSession();
           },
           onServerTime: noteServerTime,
         }),

@@ -13,19 +13,14 @@ declare module "@tanstack/react-query" {
 
 const MAX_RETRIES = 2;
 
-function mayPass(error: Error): boolean {
-  return (
-    error instanceof ApiError && (error.status === 0 || error.status === 429 || error.status >= 500)
-  );
-}
-
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
         // What leaves the cache leaves storage too, and could no longer be opened offline.
         gcTime: Infinity,
-        retry: (failures, error) => failures < MAX_RETRIES && mayPass(error),
+        retry: (failures, error) =>
+          failures < MAX_RETRIES && error instanceof ApiError && error.isPassing,
       },
       // Offline, an action fails and says so. Only edits wait, in their own queue.
       mutations: { networkMode: "always", gcTime: 0 },

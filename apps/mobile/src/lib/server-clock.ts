@@ -12,8 +12,8 @@ export function serverNow(): Date {
   return new Date(Date.now() + offsetMs);
 }
 
-export function noteServerTime(serverTime: Date): void {
-  const measuredMs = serverTime.getTime() - Date.now();
+export function noteServerTime(serverTimeMs: number): void {
+  const measuredMs = serverTimeMs - Date.now();
   if (Math.abs(measuredMs - offsetMs) > TOLERANCE_MS) {
     offsetMs = measuredMs;
     void AsyncStorage.setItem(OFFSET_KEY, String(offsetMs));

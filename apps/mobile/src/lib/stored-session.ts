@@ -31,7 +31,9 @@ export async function writeSession({ token, user }: Session): Promise<void> {
 /** Removes what was fetched for the account too. Its unsent edits stay for its next sign-in. */
 export async function eraseSession({ user }: Session): Promise<void> {
   await secretStorage.removeItem(tokenKey(user.id));
-  await AsyncStorage.multiRemove([SESSION_KEY, queriesKey(user.id)]);
+  const keys = await AsyncStorage.getAllKeys();
+  const fetched = keys.filter((key) => key.startsWith(queriesKey(user.id)));
+  await AsyncStorage.multiRemove([SESSION_KEY, ...fetched]);
 }
 
 export function onStoredSessionChange(listener: () => void): () => void {

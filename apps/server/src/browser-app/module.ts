@@ -1,3 +1,56 @@
+import path from "node:path";
+
+import fastifyStatic from "@fastify/static";
+import type { FastifyReply } from "fastify";
+
 import type { Module } from "../module";
 
-export const browserAppModule: Module = {};
+const BASE = "/app";
+const SERVICE_WORKER = "service-worker.js";
+
+/** These folders' file names hold a hash of their content. */
+const HASHED = /^(_expo|assets)\//;
+
+// The preview is a srcdoc frame, which inherits this policy.
+function contentSecurityPolicy(publicUrl: string): string {
+  return [
+    "default-src 'none'",
+    "script-src 'self' 'wasm-unsafe-eval'",
+    // React Native for Web writes its styles at run time.
+    "style-src 'self' 'unsafe-inline'",
+    `img-src 'self' ${publicUrl} data: blob:`,
+    `font-src 'self' ${publicUrl} data:`,
+    `connect-src 'self' ${publicUrl} data: blob:`,
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join("; ");
+}
+
+export const browserAppModule: Module = {
+  async routes({ app }, { services: { browserAppDirectory }, settings }) {
+    if (!browserAppDirectory) return;
+    await app.register(fastifyStatic, {
+      root: browserAppDirectory,
+      serve: false,
+      preCompressed: true,
+    });
+
+    const startPageHeaders = {
+      "content-security-policy": contentSecurityPolicy(settings.PUBLIC_URL),
+      "referrer-policy": "no-referrer",
+    };
+    const sendStartPage = (reply: FastifyReply): FastifyReply =>
+      reply.headers(startPageHeaders).sendFile("index.html");
+
+    app.get(BASE, (_request, reply) => sendStartPage(reply));
+    app.get(`${BASE}/${SERVICE_WORKER}`, (_request, reply) =>
+      reply.header("service-worker-allowed", BASE).sendFile(SERVICE_WORKER),
+    );
+    app.get<{ Params: { "*": string } }>(`${BASE}/*`, ({ params: { "*": file } }, reply) => {
+      // An address without an extension names a screen, which the app's own router finds.
+      if (!path.extname(file) || file.endsWith(".html")) return sendStartPage(reply);
+      return reply.sendFile(file, HASHED.test(file) ? { immutable: true, maxAge: "1y" } : {});
+    });
+  },
+};

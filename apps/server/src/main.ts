@@ -1,0 +1,18 @@
+import path from "node:path";
+
+import { exitOnStartError, stopOnSignal } from "./process";
+import { createServer } from "./server";
+import { productionServices } from "./services";
+import { readSettings } from "./settings";
+
+const browserAppDirectory = path.join(import.meta.dirname, "../../mobile/dist/web");
+
+async function serve(): Promise<void> {
+  const settings = readSettings(process.env);
+  const services = { ...productionServices(settings), browserAppDirectory };
+  const server = createServer({ settings, services });
+  await server.start();
+  stopOnSignal(server.stop);
+}
+
+await serve().catch(exitOnStartError);

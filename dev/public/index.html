@@ -1,0 +1,1 @@
+../../apps/mobile/public/index.html
