@@ -1,6 +1,6 @@
 import { MAX_BODY_BYTES } from "@fingerpost/rules/limits";
 import { MINUTE_MS } from "@fingerpost/rules/time";
-import Fastify, { type FastifyInstance } from "fastify";
+import Fastify, { type FastifyInstance, LogController } from "fastify";
 
 import type { Settings } from "../settings";
 import { sendError } from "./errors";
@@ -18,7 +18,7 @@ export function createApp(settings: Settings): FastifyInstance {
       },
     },
     // Fastify's own request lines hold the visitor's address.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: settings.TRUST_PROXY.length > 0 && settings.TRUST_PROXY,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
