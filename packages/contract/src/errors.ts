@@ -31,3 +31,7 @@ export class ApiError extends Error {
     return [UNREACHABLE, 408, 429].includes(this.status) || this.status >= 500;
   }
 }
+
+export function unreachable(): ApiError {
+  return new ApiError(UNREACHABLE, "unreachable", "Can't reach Fingerpost. Check your connection.");
+}

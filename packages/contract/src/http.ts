@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from "@fingerpost/rules/time";
 import axios, { type AxiosResponse } from "axios";
 
 import type { Transport } from "./client";
-import { ApiError, errorBodySchema, UNREACHABLE } from "./errors";
+import { ApiError, errorBodySchema, unreachable } from "./errors";
 import { type Route, successStatus } from "./route";
 import { routes } from "./table";
 
@@ -19,10 +19,6 @@ interface HttpOptions {
   onUnauthorized?: (token: string) => void;
   onServerTime?: (milliseconds: number) => void;
   headers?: Record<string, string>;
-}
-
-function unreachable(): ApiError {
-  return new ApiError(UNREACHABLE, "unreachable", "Can't reach Fingerpost. Check your connection.");
 }
 
 /** An answer that is not ours, such as a Wi-Fi login page, counts as no answer. */

@@ -13,6 +13,21 @@ export type Edit =
   | { kind: "moveBlocks"; move: Move }
   | { kind: "changePage"; changes: PageChanges };
 
+/** The blocks that an edit names. */
+export function blockIdsOf(edit: Edit): string[] {
+  switch (edit.kind) {
+    case "addBlock":
+    case "restoreBlock":
+      return [edit.block.id];
+    case "changeBlock":
+      return [edit.blockId];
+    case "moveBlocks":
+      return "order" in edit.move ? edit.move.order : Object.keys(edit.move.places);
+    case "changePage":
+      return [];
+  }
+}
+
 function restamped<Record extends Stamped>(record: Record, values: object, earned: object): Record {
   if (Object.keys(earned).length === 0) return record;
   const stamps = { ...record.stamps, ...earned };
