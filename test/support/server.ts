@@ -6,6 +6,8 @@ import { signUp } from "@fingerpost/dev/seed/accounts";
 import { setPlan } from "@fingerpost/dev/seed/set-plan";
 import { databaseUrlFor, dropDatabase } from "@fingerpost/dev/server/database";
 import { type DevOptions, startDevServer } from "@fingerpost/dev/server/start";
+import { blockTitle } from "@fingerpost/rules/block-types";
+import type { Page } from "@fingerpost/rules/page";
 import type { PlanId } from "@fingerpost/rules/plans";
 
 import { checkedApi } from "./checked-api";
@@ -107,3 +109,5 @@ export async function makePage(
   }
   return published ? api.publishPage({ params }) : api.getPage({ params });
 }
+
+export const titlesOf = (page: Pick<Page, "blocks">) => page.blocks.map(blockTitle);

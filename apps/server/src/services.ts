@@ -18,6 +18,8 @@ export interface Services
     VisitServices,
     WebhookServices {
   clock: () => Date;
+  /** The exported browser app, to serve under /app. */
+  browserAppDirectory?: string;
 }
 
 export function productionServices(settings: Settings): Services {
