@@ -1,4 +1,6 @@
-import { z } from "zod";
+import * as z from "zod";
+
+import { pictureUrlSchema } from "../media";
 import { MOVING_BACKGROUND_IDS } from "./backgrounds";
 import { FONT_IDS, FONTS } from "./fonts";
 import { THEME_IDS } from "./themes";
@@ -21,7 +23,7 @@ const backgroundSchema = z.discriminatedUnion(
     z.object({ kind: z.literal("color"), value: backgroundColorSchema }),
     z.object({
       kind: z.literal("image"),
-      value: z.string().regex(/^\/media\/[\w-]+\.webp$/, "Choose a picture"),
+      value: pictureUrlSchema,
     }),
     z.object({
       kind: z.literal("animated"),
