@@ -7,8 +7,12 @@ import type { AppServices } from "@fingerpost/mobile/src/lib/services";
 import { App } from "@fingerpost/mobile/src/root";
 import { registerRootComponent } from "expo";
 
-// `npm run dev` names the server. An export of this entry is served by its server.
-const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? readApiUrl();
+declare global {
+  var FINGERPOST_API_URL: string | undefined;
+}
+
+// A browser test names its own server, as does `npm run dev`. An export is served by its server.
+const apiUrl = globalThis.FINGERPOST_API_URL ?? process.env.EXPO_PUBLIC_API_URL ?? readApiUrl();
 
 const services: AppServices = {
   apiUrl,
