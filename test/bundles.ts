@@ -32,7 +32,9 @@ for (const [name, { folder, entry }] of Object.entries(BUNDLES)) {
       .flatMap((file) => sourcesOf(path.join(folder, file)));
     assert.ok(sources.includes(entry), `The maps in ${folder} don't name ${entry}`);
     assert.deepEqual(
-      sources.filter((source) => /^(dev|test|bench)\/|@fingerpost\/(dev|test|bench)\//.test(source)),
+      sources.filter((source) =>
+        /^(dev|test|bench)\/|@fingerpost\/(dev|test|bench)\//.test(source),
+      ),
       [],
     );
   });

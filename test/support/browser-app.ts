@@ -14,7 +14,10 @@ export const TOUCH_PHONE = { ...PHONE, hasTouch: true, isMobile: true };
 export const WIDE = { viewport: { width: 1280, height: 800 } };
 
 /** Leaves the account's session in the browser once, so that signing out still works. */
-export async function storeSession(context: BrowserContext, account: { token: string; user: User }) {
+export async function storeSession(
+  context: BrowserContext,
+  account: { token: string; user: User },
+) {
   await context.addInitScript(
     ({ token, user }) => {
       const mark = `test.session.${user.id}`;

@@ -1,10 +1,10 @@
 import { focusManager } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
-import { watchNetwork } from "./online";
-import { restoreServerClock } from "./server-clock";
-import { restoreSession } from "./session";
-import { onStoredSessionChange } from "./stored-session";
+import { watchNetwork } from "../../lib/online";
+import { restoreServerClock } from "../../lib/server-clock";
+import { restoreSession } from "../../lib/session";
+import { onStoredSessionChange } from "../../lib/stored-session";
 import { restoreWantedAddress } from "./wanted-address";
 
 function watchFocus(): () => void {
