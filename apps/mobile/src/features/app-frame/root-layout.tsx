@@ -14,7 +14,7 @@ export function RootLayout(): ReactNode {
   if (!useLaunch()) return null;
   return (
     <GestureHandlerRootView>
-      <StatusBar style="auto" />
+      <StatusBar />
       <UiProvider onReady={SplashScreen.hide}>
         <ApiProvider>
           <ScreenStack animation="fade" />
