@@ -35,7 +35,17 @@ export async function startCluster() {
   const start = () => run("pg_ctl", ["start", "-D", folder, "-l", `${folder}/log`, "-o", settings]);
   const crash = () => run("pg_ctl", ["stop", "-D", folder, "--mode=immediate"]);
 
-  await run("initdb", [folder, "-U", "fingerpost", "-A", "trust", "-E", "UTF8", "--no-locale", "-N"]);
+  await run("initdb", [
+    folder,
+    "-U",
+    "fingerpost",
+    "-A",
+    "trust",
+    "-E",
+    "UTF8",
+    "--no-locale",
+    "-N",
+  ]);
   await start();
   return {
     databaseUrl: `postgres://fingerpost@127.0.0.1:${port}/postgres`,
