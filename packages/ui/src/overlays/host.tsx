@@ -1,0 +1,26 @@
+import { useEffect, useId, type ReactNode } from "react";
+import { ConfirmDialog } from "./confirm";
+import { useOverlays } from "./store";
+import { ToastHost } from "./toast";
+
+/** Draws toasts and questions while its sheet, or with none the app itself, is on top. */
+export function OverlayHost({ sheetId }: { sheetId?: string }): ReactNode {
+  const isOnTop = useOverlays(({ sheets }) => sheets.at(-1) === sheetId);
+  if (!isOnTop) return null;
+  return (
+    <>
+      <ToastHost />
+      <ConfirmDialog />
+    </>
+  );
+}
+
+export function SheetOverlayHost(): ReactNode {
+  const sheetId = useId();
+  useEffect(() => {
+    useOverlays.setState(({ sheets }) => ({ sheets: [...sheets, sheetId] }));
+    return () =>
+      useOverlays.setState(({ sheets }) => ({ sheets: sheets.filter((id) => id !== sheetId) }));
+  }, [sheetId]);
+  return <OverlayHost sheetId={sheetId} />;
+}

@@ -1,0 +1,141 @@
+import { createContext, use, type ReactNode } from "react";
+import { Animated, KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { IconButton } from "../controls/icon-button";
+import { Text } from "../display/text";
+import { useIsWide } from "../platform/use-is-wide";
+import { makeStyles } from "../theme/theme";
+import { PREVIEW_WIDTH_PT, radius, space } from "../theme/tokens";
+import { SheetOverlayHost } from "./host";
+import { Layer } from "./layer";
+import { useSheetMotion } from "./use-sheet-motion";
+
+type SheetProps = {
+  open: boolean;
+  title: string;
+  /** The sheet stays until `open` turns false, so its owner can ask about unsaved changes. */
+  onRequestClose: () => void;
+  onBack?: () => void;
+  footer?: ReactNode;
+  /** On wide screens, leaves the preview's column undimmed. */
+  besidePreview?: boolean;
+  /** False gives a tall, unpadded body for a list that scrolls by itself. */
+  scroll?: boolean;
+  children: ReactNode;
+};
+
+const BesidePreview = createContext(false);
+
+/** Rises from the bottom on phones and floats on wide screens. Nest one to open it over another. */
+export function Sheet({ open, ...sheet }: SheetProps): ReactNode {
+  return open ? <OpenSheet {...sheet} /> : null;
+}
+
+function OpenSheet({
+  title,
+  onRequestClose,
+  onBack,
+  footer,
+  besidePreview,
+  scroll = true,
+  children,
+}: Omit<SheetProps, "open">): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const sparesPreview = use(BesidePreview) || !!besidePreview;
+  const { translateY, dragHandlers } = useSheetMotion(onRequestClose, isWide);
+
+  return (
+    <Layer
+      label={title}
+      onRequestClose={onRequestClose}
+      style={isWide && sparesPreview && styles.besidePreview}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.stage, isWide && styles.wideStage]}>
+        <Animated.View
+          style={[
+            styles.panel,
+            isWide
+              ? styles.widePanel
+              : { marginTop: insets.top + space.xl, paddingBottom: insets.bottom },
+            !scroll && styles.tall,
+            { transform: [{ translateY }] },
+          ]}
+        >
+          <View {...(!isWide && dragHandlers)}>
+            {!isWide && <View style={styles.grabber} />}
+            <View style={[styles.header, onBack && styles.withBack]}>
+              {onBack && (
+                <IconButton icon="chevron-left" label="Back" tone="accent" onPress={onBack} />
+              )}
+              <Text grow variant="heading" heading={2} lines={2}>
+                {title}
+              </Text>
+              <IconButton icon="x" label="Close" onPress={onRequestClose} />
+            </View>
+          </View>
+          <BesidePreview value={sparesPreview}>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fill}>{children}</View>
+            )}
+            {!!footer && <View style={styles.footer}>{footer}</View>}
+          </BesidePreview>
+        </Animated.View>
+      </KeyboardAvoidingView>
+      <SheetOverlayHost />
+    </Layer>
+  );
+}
+
+const useStyles = makeStyles(({ colors, shadows }) => ({
+  besidePreview: { marginRight: PREVIEW_WIDTH_PT },
+  stage: { flex: 1, alignItems: "center", justifyContent: "flex-end", pointerEvents: "box-none" },
+  wideStage: { justifyContent: "center" },
+  panel: {
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: 640,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.page,
+    boxShadow: `0 0 0 1px ${colors.border}, ${shadows.lifted}`,
+  },
+  widePanel: {
+    maxWidth: 520,
+    marginVertical: space.xxl,
+    paddingTop: space.sm,
+    borderRadius: radius.sheet,
+  },
+  tall: { height: 680 },
+  grabber: {
+    alignSelf: "center",
+    width: 36,
+    height: 4,
+    marginTop: space.sm,
+    borderRadius: radius.full,
+    backgroundColor: colors.border,
+  },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: space.xs,
+    paddingStart: space.lg,
+    paddingEnd: space.sm,
+    userSelect: "none",
+  },
+  withBack: { paddingStart: space.xs },
+  body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
+  fill: { flex: 1 },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));
