@@ -1,9 +1,77 @@
-import type { MailServices } from "@fingerpost/server/mail/services";
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
+import { callbackify } from "node:util";
 
+import { type MailServices, mailServices } from "@fingerpost/server/mail/services";
+import { simpleParser } from "mailparser";
+import type pg from "pg";
+import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from "smtp-server";
+
+import { createMailbox, keepMessage, type Message, readMessages } from "./mailbox";
+import { mailboxPage } from "./mailbox-page";
 import type { StandIn, StandInOptions } from "./stand-in";
 
-export interface MailStandIn extends StandIn<MailServices> {}
+export interface MailStandIn extends StandIn<MailServices> {
+  /** What was sent to an address or a number, newest first, once queued mail has gone out. */
+  sentTo(to: string): Promise<Message[]>;
+  lastCode(to: string): Promise<string>;
+}
 
-export async function startMailStandIn(_options: StandInOptions): Promise<MailStandIn> {
-  return { services: {} };
+/** An SMTP server on loopback and an SMS service, which both deliver to the mailbox. */
+export async function startMailStandIn({ clock }: StandInOptions): Promise<MailStandIn> {
+  // Stand-ins start before the server, which lends its database when it adds their routes.
+  let pool: pg.Pool;
+
+  function deliver(message: Omit<Message, "sentAt">): Promise<void> {
+    return keepMessage(pool, { ...message, sentAt: clock().toISOString() });
+  }
+
+  async function receive(stream: SMTPServerDataStream, session: SMTPServerSession): Promise<void> {
+    const { subject = "", text = "", ...mail } = await simpleParser(stream);
+    const attachments = mail.attachments.map(({ filename = "", content }) => ({
+      filename,
+      content: content.toString(),
+    }));
+    for (const { address } of session.envelope.rcptTo) {
+      await deliver({ to: address, subject, text: text.trim(), attachments });
+    }
+  }
+
+  const smtp = new SMTPServer({
+    disabledCommands: ["AUTH", "STARTTLS"],
+    disableReverseLookup: true,
+    onData: callbackify(receive),
+  });
+  const listener = smtp.on("error", console.error).listen(0, "127.0.0.1");
+  await once(listener, "listening");
+  const { port } = listener.address() as AddressInfo;
+
+  return {
+    services: {
+      ...mailServices({
+        SMTP_URL: `smtp://127.0.0.1:${port}`,
+        MAIL_FROM: "Fingerpost <hello@fingerpost.example>",
+      }),
+      sms: { send: (sms) => deliver({ ...sms, subject: "Text message", attachments: [] }) },
+    },
+    routes(app, { db }) {
+      pool ??= db.$client;
+      app.addHook("onReady", () => createMailbox(pool));
+      app.get<{ Querystring: { to?: string } }>("/dev/mail", ({ query }) =>
+        readMessages(pool, query.to),
+      );
+      app.get("/dev/mailbox", async (_request, reply) =>
+        reply.type("text/html; charset=utf-8").send(mailboxPage(await readMessages(pool))),
+      );
+    },
+    sentTo: (to) => readMessages(pool, to),
+    async lastCode(to) {
+      const [code] = (await readMessages(pool, to)).flatMap(
+        ({ text }) => /^\d{6}/.exec(text) ?? [],
+      );
+      if (!code) throw new Error(`No code was sent to ${to}`);
+      return code;
+    },
+    stop: () => new Promise((resolve) => smtp.close(resolve)),
+  };
 }

@@ -1,3 +1,4 @@
 import type { Module } from "../module";
+import { sendMail } from "./queue";
 
-export const mailModule: Module = {};
+export const mailModule: Module = { jobs: [sendMail] };
