@@ -1,0 +1,102 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+
+import { linkBlock } from "./blocks/link";
+import { pastedLinks, suggestedTitle } from "./pasted-links";
+
+describe("a suggested title", () => {
+  it.each([
+    ["https://www.example.com/Shop?a=1", "Example"],
+    ["https://shop.kiln.co.uk:8443/", "Kiln"],
+    ["https://m.youtube.com/watch?v=1", "YouTube"],
+    ["https://youtu.be/1", "YouTube"],
+    ["HTTPS://GITHUB.COM", "GitHub"],
+    ["https://bücher.de", "Bücher"],
+    ["http://192.0.2.1/menu", "192.0.2.1"],
+  ])("for %s is %s", (url, title) => {
+    expect(suggestedTitle(url)).toBe(title);
+  });
+});
+
+describe("pasted lines", () => {
+  it.each([
+    "My shop https://example.com/Shop",
+    "My shop: example.com/Shop",
+    "My shop – https://example.com/Shop.",
+    "https://example.com/Shop | My shop",
+    "My shop\texample.com/Shop",
+    "My shop,https://example.com/Shop",
+    '"My shop","https://example.com/Shop"',
+    "My shop (https://example.com/Shop)",
+    "My shop <https://example.com/Shop>",
+    "- [My shop](example.com/Shop)",
+    "12. My shop -> https://example.com/Shop",
+    "\uFEFF My shop:\r\n\r\n example.com/Shop \r\n",
+  ])("read %j as one titled link", (text) => {
+    expect(pastedLinks(text)).toEqual({
+      links: [{ title: "My shop", url: "https://example.com/Shop" }],
+      skipped: [],
+    });
+  });
+
+  it("keep brackets that belong to the address, and dots that belong to the title", () => {
+    expect(pastedLinks("https://example.org/Kiln_(oven)\nNode.js class example.com").links).toEqual(
+      [
+        { title: "Example", url: "https://example.org/Kiln_(oven)" },
+        { title: "Node.js class", url: "https://example.com" },
+      ],
+    );
+  });
+
+  it("make a link of each address on one line", () => {
+    const { links } = pastedLinks("https://one.example, https://two.example");
+    expect(links.map((link) => link.title)).toEqual(["One", "Two"]);
+  });
+
+  it("report the lines that hold no web address", () => {
+    const long = `https://example.com/${"a".repeat(3000)}`;
+    const skipped = [
+      "My links",
+      long,
+      "javascript:alert(1)",
+      "ftp://example.com",
+      "me@example.com",
+    ];
+    expect(pastedLinks([...skipped, "kiln.example"].join("\n"))).toEqual({
+      links: [{ title: "Kiln", url: "https://kiln.example" }],
+      skipped,
+    });
+  });
+
+  it("give back any list of titles and addresses, in order", () => {
+    const link = fc.record({
+      title: fc.stringMatching(/^[A-Za-zé]{1,8}( [a-z&]{1,8}){0,3}$/),
+      url: fc.stringMatching(/^https:\/\/[a-z]{1,8}\.com(\/[\w~=?&-]{0,9}\w)?$/),
+    });
+    const between = fc.constantFrom(" ", " - ", ": ", "\t", ",", "\n");
+    fc.assert(
+      fc.property(fc.array(link), between, (links, mark) => {
+        const text = links.map(({ title, url }) => title + mark + url).join("\n");
+        expect(pastedLinks(text)).toEqual({ links, skipped: [] });
+      }),
+      { seed: 3 },
+    );
+  });
+
+  it("only ever give links that the server accepts unchanged", () => {
+    const piece = fc.oneof(
+      fc.string({ unit: "binary" }),
+      fc.webUrl(),
+      fc.domain(),
+      fc.constantFrom("\n", " ", "https://", "[", "](", ")", ".", "www."),
+    );
+    fc.assert(
+      fc.property(fc.array(piece), (pieces) => {
+        for (const link of pastedLinks(pieces.join("")).links) {
+          expect(linkBlock.schema.parse(link)).toEqual(link);
+        }
+      }),
+      { seed: 3, numRuns: 300 },
+    );
+  });
+});

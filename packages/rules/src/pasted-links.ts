@@ -1,0 +1,85 @@
+import { MAX_TITLE_CHARACTERS, MAX_URL_CHARACTERS } from "./limits";
+import { NETWORKS } from "./networks";
+import { cleanText, titleSchema } from "./text";
+import { shortUrl, urlSchema } from "./urls";
+
+export interface PastedLink {
+  title: string;
+  url: string;
+}
+
+const SHORT_HOSTS = new Map([
+  ["youtu.be", "YouTube"],
+  ["wa.me", "WhatsApp"],
+  ["t.me", "Telegram"],
+  ["amzn.to", "Amazon"],
+  ["bsky.app", "Bluesky"],
+]);
+const HOST_ENDING = /(?:\.(?:ac|co|com|edu|gov|net|org)(?=\.\w\w$))?\.[^.]+$/;
+
+/** A title to start from: the site's name. */
+export function suggestedTitle(url: string): string {
+  // Read from the text, since URL would turn a host in another script into punycode.
+  const host = shortUrl(url)
+    .replace(/(?::\d+)?(?:[/?#].*)?$/, "")
+    .toLowerCase();
+  if (/^[\d.]+$|^\[/.test(host)) return host;
+  const site = host.replace(HOST_ENDING, "").split(".").at(-1) ?? host;
+  const network = Object.values(NETWORKS).find(({ name }) => name.toLowerCase() === site);
+  const name = site.charAt(0).toUpperCase() + site.slice(1, MAX_TITLE_CHARACTERS);
+  return SHORT_HOSTS.get(host) ?? network?.name ?? name;
+}
+
+const MAX_LINE_CHARACTERS = 2 * (MAX_TITLE_CHARACTERS + MAX_URL_CHARACTERS);
+const LIST_MARK = /^(?:[-*•·–]|\d{1,4}[.)])\s+/;
+const MARKDOWN_LINK = /^\[(.*)\]\((\S+)\)$/;
+const FULL_ADDRESS = /https?:\/\/[^\s"<>]+/gi;
+const BARE_ADDRESS =
+  /(?<=^|[\s,;"<(])(?:[\p{L}\p{M}\d-]+\.)+\p{L}{2,}(?::\d+)?(?:[/?#][^\s"<>]*|(?=$|[\s,;">)]|\.$))/gu;
+const EDGE_MARKS = /^[\s,;:|"<>)=→–—-]+|[\s,;:|"<>(=→–—-]+$/g;
+
+/** The address without the sentence's own full stop, comma or closing bracket. */
+function withoutPunctuation(address: string): string {
+  return address.replace(address.includes("(") ? /[.,;]$/ : /\)?[.,;]?$/, "");
+}
+
+/** A line's addresses, and the words around them. */
+function partsOf(line: string): { addresses: string[]; words: string } {
+  const [, label = "", target] = MARKDOWN_LINK.exec(line) ?? [];
+  if (target) return { addresses: [target], words: label };
+  // In "Node.js course example.com" the address is the last word that looks like one.
+  const found = line.match(FULL_ADDRESS) ?? line.match(BARE_ADDRESS)?.slice(-1) ?? [];
+  const words = line
+    .split(found[0] ?? "\n")
+    .map((part) => part.replace(EDGE_MARKS, ""))
+    .join(" ");
+  return { addresses: found.map(withoutPunctuation), words: found.length > 1 ? "" : words.trim() };
+}
+
+/**
+ * A link for each address in the text. Its title is the rest of its line, else the line above, else
+ * the site's name. Lines that gave nothing come back in `skipped`, so none is lost unseen.
+ */
+export function pastedLinks(text: string): { links: PastedLink[]; skipped: string[] } {
+  const links: PastedLink[] = [];
+  const skipped: string[] = [];
+  let wordsAbove = "";
+
+  for (const typed of cleanText(text).split("\n")) {
+    const line = typed.trim().replace(LIST_MARK, "");
+    if (line === "") continue;
+    const { addresses, words } = partsOf(line.length > MAX_LINE_CHARACTERS ? "" : line);
+    const urls = addresses.flatMap((address) => urlSchema.safeParse(address).data ?? []);
+    if (urls.length === 0) {
+      skipped.push(line);
+      // A refused address, like "mailto:me@example.com", is nobody's title.
+      wordsAbove = /^\S+[:@]\S+$/.test(line) ? "" : words;
+      continue;
+    }
+    const title = urls.length === 1 ? titleSchema.safeParse(words || wordsAbove).data : undefined;
+    if (title && !words) skipped.pop();
+    links.push(...urls.map((url) => ({ title: title ?? suggestedTitle(url), url })));
+    wordsAbove = "";
+  }
+  return { links, skipped };
+}
