@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { linkBlock } from "./blocks/link";
-import { pastedLinks, suggestedTitle } from "./pasted-links";
+import { pastedLinks, suggestedTitle, withLineBreaks } from "./pasted-links";
 
 describe("a suggested title", () => {
   it.each([
@@ -99,4 +99,9 @@ describe("pasted lines", () => {
       { seed: 3, numRuns: 300 },
     );
   });
+});
+
+it("finds the lines of a list that a one-line field flattened", () => {
+  const lines = "My shop - one.example/a\ntwo.example\n[Blog](https://three.example)\nfour.example";
+  expect(withLineBreaks(lines.replaceAll("\n", " "))).toBe(lines);
 });

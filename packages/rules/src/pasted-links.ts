@@ -83,3 +83,11 @@ export function pastedLinks(text: string): { links: PastedLink[]; skipped: strin
   }
   return { links, skipped };
 }
+
+/** A one-line field turns pasted line breaks into spaces. This puts one back after each address. */
+export function withLineBreaks(flattened: string): string {
+  return flattened.trim().replace(/(\S+)(\s*)/g, (whole, word: string, gap: string) => {
+    const endsLine = gap !== "" && partsOf(word.slice(0, MAX_LINE_CHARACTERS)).addresses.length > 0;
+    return endsLine ? `${word}\n` : whole;
+  });
+}

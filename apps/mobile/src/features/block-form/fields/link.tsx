@@ -1,0 +1,55 @@
+import { linkBlock } from "@fingerpost/rules/blocks/link";
+import { pastedLinks, suggestedTitle, withLineBreaks } from "@fingerpost/rules/pasted-links";
+import { shortUrl, urlSchema } from "@fingerpost/rules/urls";
+import { type ReactNode, useRef } from "react";
+
+import { defineKind, type FieldsProps, type TypedConfig } from "../block-kind";
+import { FormText } from "../controlled-fields";
+
+function LinkFields({ form, isNew, onPasteList }: FieldsProps<TypedConfig<"link">>): ReactNode {
+  const before = useRef({ typed: "", suggestion: "" });
+
+  function followUrl(typed: string): void {
+    const wasPasted = typed.length > before.current.typed.length + 1;
+    before.current.typed = typed;
+    if (isNew && wasPasted) {
+      const lines = withLineBreaks(typed);
+      if (pastedLinks(lines).links.length > 1) return onPasteList(lines);
+    }
+    const title = form.getValues("title");
+    if (title !== "" && title !== before.current.suggestion) return;
+    const url = urlSchema.safeParse(typed).data;
+    before.current.suggestion = url ? suggestedTitle(url) : "";
+    form.setValue("title", before.current.suggestion, {
+      shouldDirty: true,
+      shouldValidate: Boolean(url),
+    });
+  }
+
+  return (
+    <>
+      <FormText
+        control={form.control}
+        name="url"
+        label="URL"
+        kind="url"
+        placeholder="example.com/shop"
+        autoFocus={isNew}
+        onChangeText={followUrl}
+      />
+      <FormText control={form.control} name="title" label="Title" />
+    </>
+  );
+}
+
+export const linkKind = defineKind<"link">({
+  name: "Link",
+  icon: "link",
+  line: "Send people to any web address",
+  schema: linkBlock.schema,
+  values: (config) => ({ imageUrl: null, ...config }),
+  start: () => ({ url: "", title: "", imageUrl: null }),
+  unfinished: { url: "https://example.com" },
+  summary: (config) => shortUrl(config.url),
+  Fields: LinkFields,
+});
