@@ -84,6 +84,7 @@ import Share from "lucide-react-native/icons/share";
 import Share2 from "lucide-react-native/icons/share-2";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import ShoppingBag from "lucide-react-native/icons/shopping-bag";
+import Signpost from "lucide-react-native/icons/signpost";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import SquareStack from "lucide-react-native/icons/square-stack";
@@ -191,6 +192,7 @@ export const icons = {
   "share-2": Share2,
   "shield-check": ShieldCheck,
   "shopping-bag": ShoppingBag,
+  signpost: Signpost,
   smartphone: Smartphone,
   sparkles: Sparkles,
   "square-stack": SquareStack,

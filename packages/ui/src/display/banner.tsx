@@ -23,7 +23,7 @@ type BannerProps = {
   title?: string;
   tone?: Tone;
   icon?: IconName;
-  action?: Action;
+  action?: Action & { loading?: boolean; disabled?: boolean };
   onDismiss?: () => void;
 };
 

@@ -51,7 +51,7 @@ export function EmptyState({
 type ErrorStateProps = { title?: string; message: string; onRetry?: () => void };
 
 export function ErrorState({
-  title = "That didn’t load",
+  title = "That didn't load",
   message,
   onRetry,
 }: ErrorStateProps): ReactNode {

@@ -6,6 +6,7 @@ import { Text } from "../display/text";
 import { useIsWide } from "../platform/use-is-wide";
 import { makeStyles } from "../theme/theme";
 import { PREVIEW_WIDTH_PT, radius, space } from "../theme/tokens";
+import { confirm } from "./confirm";
 import { SheetOverlayHost } from "./host";
 import { Layer } from "./layer";
 import { useSheetMotion } from "./use-sheet-motion";
@@ -13,8 +14,10 @@ import { useSheetMotion } from "./use-sheet-motion";
 type SheetProps = {
   open: boolean;
   title: string;
-  /** The sheet stays until `open` turns false, so its owner can ask about unsaved changes. */
+  /** The sheet stays until `open` turns false. */
   onRequestClose: () => void;
+  /** Asks before requesting to close. */
+  unsaved?: boolean;
   onBack?: () => void;
   footer?: ReactNode;
   /** On wide screens, leaves the preview's column undimmed. */
@@ -22,6 +25,13 @@ type SheetProps = {
   /** False gives a tall, unpadded body for a list that scrolls by itself. */
   scroll?: boolean;
   children: ReactNode;
+};
+
+const DISCARD = {
+  title: "Discard your changes?",
+  confirmLabel: "Discard",
+  cancelLabel: "Keep editing",
+  danger: true,
 };
 
 const BesidePreview = createContext(false);
@@ -34,6 +44,7 @@ export function Sheet({ open, ...sheet }: SheetProps): ReactNode {
 function OpenSheet({
   title,
   onRequestClose,
+  unsaved,
   onBack,
   footer,
   besidePreview,
@@ -44,12 +55,15 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const sparesPreview = use(BesidePreview) || !!besidePreview;
-  const { translateY, dragHandlers } = useSheetMotion(onRequestClose, isWide);
+  const close = unsaved
+    ? () => void confirm(DISCARD).then((agreed) => agreed && onRequestClose())
+    : onRequestClose;
+  const { translateY, dragHandlers } = useSheetMotion(close, isWide);
 
   return (
     <Layer
       label={title}
-      onRequestClose={onRequestClose}
+      onRequestClose={close}
       style={isWide && sparesPreview && styles.besidePreview}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, isWide && styles.wideStage]}>
@@ -72,7 +86,7 @@ function OpenSheet({
               <Text grow variant="heading" heading={2} lines={2}>
                 {title}
               </Text>
-              <IconButton icon="x" label="Close" onPress={onRequestClose} />
+              <IconButton icon="x" label="Close" onPress={close} />
             </View>
           </View>
           <BesidePreview value={sparesPreview}>
