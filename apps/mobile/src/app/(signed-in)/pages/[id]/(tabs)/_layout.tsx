@@ -1,0 +1,1 @@
+export { PageFrame as default } from "../../../../../features/page-frame/page-frame";

@@ -1,0 +1,43 @@
+import type { PageSummary } from "@fingerpost/contract/routes/pages";
+import { Card, Grid, Row, Stack, Text, Trend, useIsWide } from "@fingerpost/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { countDone, STEPS } from "../checklist/steps";
+import { PageIdentity } from "./page-identity";
+import { useDeviceCopy } from "./use-device-copy";
+
+export function PageCards({ pages }: { pages: PageSummary[] }): ReactNode {
+  return (
+    <Grid columns={useIsWide() ? 2 : 1}>
+      {pages.map((page) => (
+        <PageCard key={page.id} summary={page} />
+      ))}
+    </Grid>
+  );
+}
+
+function PageCard({ summary }: { summary: PageSummary }): ReactNode {
+  const page = useDeviceCopy(summary);
+  const { viewsToday, trend } = summary;
+  const done = countDone(page.checklist);
+  const isStarting = done < STEPS.length && !trend.some((views) => views > 0);
+  return (
+    <Card onPress={() => router.push(`/pages/${page.id}`)}>
+      <PageIdentity page={page} />
+      <Row justify="between" align="end" gap="md">
+        <Stack>
+          <Text variant="title">{viewsToday.toLocaleString("en")}</Text>
+          <Text variant="caption" tone="muted">
+            {viewsToday === 1 ? "visit today" : "visits today"}
+          </Text>
+        </Stack>
+        {isStarting ? (
+          <Text variant="caption" tone="muted">{`${done} of ${STEPS.length} steps done`}</Text>
+        ) : (
+          <Trend values={trend} />
+        )}
+      </Row>
+    </Card>
+  );
+}
