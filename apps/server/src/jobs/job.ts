@@ -17,6 +17,8 @@ interface QueueOptions {
   delaySeconds?: number;
   /** A waiting job with the same key is replaced. */
   key?: string;
+  /** Jobs of one queue run one at a time. */
+  queue?: string;
 }
 
 /** Given a transaction, the job exists only if that commits. */
@@ -24,12 +26,13 @@ export async function queueJob<Payload>(
   db: Queries,
   job: Pick<Job<Payload>, "name" | "maxAttempts"> & Partial<Job<Payload>>,
   payload: Payload,
-  { delaySeconds = 0, key }: QueueOptions = {},
+  { delaySeconds = 0, key, queue }: QueueOptions = {},
 ): Promise<void> {
   await db.execute(sql`
     select from graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload ?? {})}::json,
+      queue_name => ${queue ?? null},
       run_at => now() + make_interval(secs => ${delaySeconds}),
       max_attempts => ${job.maxAttempts ?? null},
       job_key => ${key ?? null}

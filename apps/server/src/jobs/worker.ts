@@ -1,6 +1,14 @@
 import { driverError } from "@fingerpost/database/errors";
 import { sql } from "drizzle-orm";
-import { Logger, parseCronItems, run, runMigrations, type Task } from "graphile-worker";
+import {
+  Logger,
+  makeWorkerUtils,
+  parseCronItems,
+  run,
+  runMigrations,
+  type SharedOptions,
+  type Task,
+} from "graphile-worker";
 
 import type { Context } from "../context";
 import type { Job } from "./job";
@@ -19,10 +27,22 @@ const freeAbandonedJobs: Job = {
   },
 };
 
-function workerLogger({ log }: Context): Logger {
-  return new Logger(() => (level, message) => {
+const clearFailedJobs: Job = {
+  name: "clear-failed-jobs",
+  schedule: "41 3 * * *",
+  async run(context) {
+    const utils = await makeWorkerUtils(workerOptions(context));
+    await utils
+      .cleanup({ tasks: ["DELETE_PERMAFAILED_JOBS", "GC_JOB_QUEUES"] })
+      .finally(utils.release);
+  },
+};
+
+function workerOptions({ db, log }: Context): SharedOptions {
+  const logger = new Logger(() => (level, message) => {
     log[level === "error" ? "error" : "debug"](message);
   });
+  return { pgPool: db.$client, logger };
 }
 
 function taskFor(context: Context, job: Job<never>): Task {
@@ -36,7 +56,7 @@ function taskFor(context: Context, job: Job<never>): Task {
 }
 
 export function migrateJobs(context: Context): Promise<void> {
-  return runMigrations({ pgPool: context.db.$client, logger: workerLogger(context) });
+  return runMigrations(workerOptions(context));
 }
 
 /** Gives the function that stops it. */
@@ -46,8 +66,7 @@ export async function startWorker(
 ): Promise<() => Promise<void>> {
   const all = [freeAbandonedJobs, ...jobs];
   const runner = await run({
-    pgPool: context.db.$client,
-    logger: workerLogger(context),
+    ...workerOptions(context),
     concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
     taskList: Object.fromEntries(all.map((job) => [job.name, taskFor(context, job)])),
