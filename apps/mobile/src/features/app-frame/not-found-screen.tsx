@@ -6,7 +6,7 @@ export function NotFoundScreen(): ReactNode {
   return (
     <Screen centered>
       <EmptyState
-        icon="signpost"
+        icon="search"
         title="Nothing this way"
         message="The link may be mistyped or out of date."
         action={{ label: "Go to your pages", onPress: () => router.replace("/") }}
