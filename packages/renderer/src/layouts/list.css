@@ -1,0 +1,12 @@
+.words:not(.offer) {
+  text-align: var(--align, center);
+}
+
+/* Balances the picture, so that the title stays in the middle. */
+img + .words:not(.offer) {
+  margin-right: 44px;
+}
+
+summary > .words:not(.offer):first-child {
+  padding-left: var(--indent, 36px);
+}

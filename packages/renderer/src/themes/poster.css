@@ -1,0 +1,33 @@
+:root {
+  --button-radius: 2px;
+  --hovered: translate(-1px, -1px);
+  --pressed: translate(3px, 3px);
+}
+
+#blocks {
+  gap: 18px;
+}
+
+#profile h1 {
+  font-size: 2.25rem;
+  line-height: 2.5rem;
+  letter-spacing: -0.035em;
+}
+
+.surface,
+.avatar,
+.socials a {
+  border: 2px solid #111;
+  background: #fff;
+  color: #111;
+  box-shadow: 4px 4px #111;
+}
+
+.socials a {
+  box-shadow: 2px 2px #111;
+}
+
+.heading {
+  font-size: 1.25rem;
+  text-transform: uppercase;
+}
