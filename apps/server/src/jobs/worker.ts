@@ -64,7 +64,7 @@ export async function startWorker(
   context: Context,
   jobs: Job<never>[],
 ): Promise<() => Promise<void>> {
-  const all = [freeAbandonedJobs, ...jobs];
+  const all = [freeAbandonedJobs, clearFailedJobs, ...jobs];
   const runner = await run({
     ...workerOptions(context),
     concurrency: CONCURRENT_JOBS,
