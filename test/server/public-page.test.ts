@@ -1,8 +1,7 @@
 import { hash } from "node:crypto";
 
-import { users } from "@fingerpost/database/schema/accounts";
+import { setPlan } from "@fingerpost/dev/seed/set-plan";
 import { DAY_MS, HOUR_MS } from "@fingerpost/rules/time";
-import { eq } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 
 import { link, makePage, uniqueName } from "../support/server";
@@ -164,7 +163,7 @@ describe("a cached page is never stale", () => {
   test("when the owner's plan ends", async () => {
     const { api, page, params } = await publish();
     const planExpiresAt = new Date(server.clock.now().getTime() + HOUR_MS);
-    await server.context.db.update(users).set({ planExpiresAt }).where(eq(users.id, page.ownerId));
+    await setPlan(server, page.ownerId, "premium", planExpiresAt);
     await api.changePage({
       params,
       body: { font: "lora", background: { kind: "animated", value: "aurora" } },

@@ -14,6 +14,7 @@ interface ControlProps {
   maxlength?: number;
   placeholder?: string;
   multiline?: boolean;
+  rows?: number;
   /** Makes it a drop-down list. */
   options?: readonly string[];
   error?: string;
@@ -33,7 +34,7 @@ function Control({
     "aria-describedby": `${rest.id}-error`,
     "aria-invalid": error ? true : undefined,
   } as const;
-  if (multiline) return <textarea {...shared} rows={4} value={value} />;
+  if (multiline) return <textarea rows={4} {...shared} value={value} />;
   if (!options) return <input {...shared} type={type as "text"} value={value} />;
   return (
     <select {...shared} value={value}>
