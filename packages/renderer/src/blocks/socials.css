@@ -11,6 +11,7 @@
     width: 46px;
     height: 46px;
     border: 1px solid var(--line);
+    background: #ffffff0f;
     border-radius: var(--button-radius, 50%);
     transition: 0.12s ease-out;
     transition-property: transform, border-color;

@@ -4,7 +4,7 @@
 
 /* Balances the picture, so that the title stays in the middle. */
 img + .words:not(.offer) {
-  margin-right: 44px;
+  margin-right: var(--indent, 44px);
 }
 
 summary > .words:not(.offer):first-child {

@@ -6,6 +6,7 @@
     max-width: 30rem;
     margin: 6px auto 0;
     color: var(--muted);
+    text-wrap: balance;
   }
 }
 

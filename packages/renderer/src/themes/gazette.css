@@ -26,10 +26,14 @@
   border-color: var(--line);
 }
 
-.block .face {
+#blocks .face {
   padding: 10px 0;
   font-size: 1.125rem;
   line-height: 1.5rem;
+
+  & img {
+    margin-left: 0;
+  }
 
   &:hover .words {
     text-decoration: underline 1px;

@@ -20,8 +20,8 @@
   outline: 1px dashed var(--glow);
   outline-offset: -5px;
   mask:
-    radial-gradient(circle at 0 30px, #0000 9px, #000 9.5px) 0 / 51% 100% no-repeat,
-    radial-gradient(circle at 100% 30px, #0000 9px, #000 9.5px) 100% / 51% 100% no-repeat;
+    radial-gradient(circle at 0 50%, #0000 9px, #000 9.5px) 0 / 51% 100% no-repeat,
+    radial-gradient(circle at 100% 50%, #0000 9px, #000 9.5px) 100% / 51% 100% no-repeat;
 }
 
 .block > details.surface:not(.photo) {
