@@ -1,6 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { BLOCK_TYPES, type BlockContent, BLOCKS, type BlockType, shownContent } from "@fingerpost/rules/block-types";
+import {
+  BLOCK_TYPES,
+  type BlockContent,
+  BLOCKS,
+  type BlockType,
+  shownContent,
+} from "@fingerpost/rules/block-types";
 import { DEFAULT_DESIGN } from "@fingerpost/rules/design/choices";
 import type { VisiblePage } from "@fingerpost/rules/visibility";
 import type * as z from "zod";
@@ -17,7 +23,12 @@ export function everyBlock(imageUrl = SOME_PICTURE) {
     link: { title: "Spring glaze collection", url: "https://example.com/spring", imageUrl },
     heading: { title: "From the studio" },
     text: { body: "Thrown by hand and fired twice.\nOpen on Saturdays." },
-    photo: { imageUrl, alt: "A green bowl", caption: "Out of the kiln", url: "https://example.com/kiln" },
+    photo: {
+      imageUrl,
+      alt: "A green bowl",
+      caption: "Out of the kiln",
+      url: "https://example.com/kiln",
+    },
     socials: {
       profiles: [
         { network: "instagram", handle: "kiln" },
@@ -30,7 +41,13 @@ export function everyBlock(imageUrl = SOME_PICTURE) {
       fields: [
         { key: "name", label: "Name", kind: "text", required: false, options: [] },
         { key: "email", label: "E-mail", kind: "email", required: true, options: [] },
-        { key: "level", label: "Level", kind: "choice", required: true, options: ["New", "Practised"] },
+        {
+          key: "level",
+          label: "Level",
+          kind: "choice",
+          required: true,
+          options: ["New", "Practised"],
+        },
       ],
     },
     product: { name: "Glaze recipe book", imageUrl, ...price },
@@ -42,11 +59,16 @@ export function everyBlock(imageUrl = SOME_PICTURE) {
       slots: [`${nextYear}-03-08T12:30:00Z`, `${nextYear}-03-09T12:30:00Z`],
     },
   };
-  return BLOCK_TYPES.map((type) => ({ type, config: BLOCKS[type].schema.parse(configs[type]) }) as BlockContent);
+  return BLOCK_TYPES.map(
+    (type) => ({ type, config: BLOCKS[type].schema.parse(configs[type]) }) as BlockContent,
+  );
 }
 
 /** The renderer's input, without a server. */
-export function pageShowing(blocks: BlockContent[], fields: Partial<VisiblePage> = {}): VisiblePage {
+export function pageShowing(
+  blocks: BlockContent[],
+  fields: Partial<VisiblePage> = {},
+): VisiblePage {
   return {
     ...DEFAULT_DESIGN,
     id: randomUUID(),

@@ -2,7 +2,7 @@ import { hash } from "node:crypto";
 
 import type { RenderedDocument } from "@fingerpost/renderer/scene";
 
-function only(source: string): string {
+export function hashSource(source: string): string {
   return source ? `'sha256-${hash("sha256", source, "base64")}'` : "'none'";
 }
 
@@ -14,8 +14,8 @@ export function documentHeaders({
 }: RenderedDocument): Record<string, string> {
   const policy = [
     "default-src 'none'",
-    `style-src ${only(css)}`,
-    `script-src ${only(script)}`,
+    `style-src ${hashSource(css)}`,
+    `script-src ${hashSource(script)}`,
     "img-src 'self' data:",
     "font-src 'self'",
     "connect-src 'self'",

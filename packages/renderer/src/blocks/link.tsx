@@ -11,7 +11,7 @@ function Link(block: BlockProps<"link">): VNode {
   const { title, url, imageUrl } = block.config;
   const site = block.shape === "card" ? shortUrl(url).split(/[/?#]/, 1)[0] : undefined;
   return (
-    <a class="surface face" href={safeHref(url)} rel="ugc">
+    <a class="surface face" href={safeHref(url)} rel="ugc" dir="auto">
       <Face block={block} title={title} detail={site} imageUrl={imageUrl} />
     </a>
   );

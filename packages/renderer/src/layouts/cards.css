@@ -18,7 +18,7 @@
 a.face::after {
   content: "";
   padding: 6px;
-  margin-right: 14px;
+  margin-inline-end: 14px;
   background: var(--muted);
   clip-path: var(--arrow);
 }

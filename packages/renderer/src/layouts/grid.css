@@ -6,7 +6,6 @@
   & .face {
     flex-direction: column;
     align-items: stretch;
-    justify-content: space-between;
     min-height: 120px;
   }
 
@@ -19,12 +18,13 @@
 
   & .words {
     flex: none;
-    margin-top: auto;
-    padding: 10px 12px;
+    padding-block: 10px;
+    padding-inline: 12px 6px;
   }
 
   /* An arrow holds the corner of a tile that has no picture. */
   & .words:first-child {
+    margin-top: auto;
     padding-top: 44px;
   }
 
@@ -32,7 +32,7 @@
     content: "";
     position: absolute;
     top: 18px;
-    right: 18px;
+    inset-inline-end: 18px;
     padding: 6px;
     background: var(--muted);
     clip-path: var(--arrow);

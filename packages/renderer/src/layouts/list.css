@@ -4,9 +4,9 @@
 
 /* Balances the picture, so that the title stays in the middle. */
 img + .words:not(.offer) {
-  margin-right: var(--indent, 44px);
+  margin-inline-end: var(--indent, 44px);
 }
 
 summary > .words:not(.offer):first-child {
-  padding-left: var(--indent, 36px);
+  padding-inline-start: var(--indent, 36px);
 }

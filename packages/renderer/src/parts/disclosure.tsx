@@ -12,7 +12,9 @@ interface DisclosureProps {
 export function Disclosure({ face, open, children }: DisclosureProps): VNode {
   return (
     <details class="surface" open={open}>
-      <summary class="face">{face}</summary>
+      <summary class="face" dir="auto">
+        {face}
+      </summary>
       <div class="unfolded">{children}</div>
     </details>
   );

@@ -15,14 +15,14 @@ interface FaceProps {
   action?: string;
 }
 
-/** What a link or a closed block shows. It goes inside an element of the class `face`. */
+/** What a link or a closed block shows. It goes inside a `.face`, whose direction it follows. */
 export function Face({ block, title, detail, imageUrl, action }: FaceProps): VNode {
   const { scene, shape, lazy } = block;
   const sizes = shape === "row" ? "64px" : BLOCK_WIDTHS[shape];
   return (
     <>
       {imageUrl && <Picture scene={scene} url={imageUrl} sizes={sizes} lazy={lazy} />}
-      <span class={action ? "words offer" : "words"} dir="auto">
+      <span class={action ? "words offer" : "words"}>
         {title}
         {detail && <small dir="auto"> {detail}</small>}
       </span>

@@ -4,13 +4,13 @@ summary::-webkit-details-marker {
 
 summary > .words:not(.offer) {
   position: relative;
-  padding-right: 36px;
+  padding-inline-end: 36px;
 
   &::after {
     content: "";
     position: absolute;
     top: calc(50% - 7px);
-    right: 15px;
+    inset-inline-end: 15px;
     padding: 3.5px;
     border: solid var(--muted);
     border-width: 0 2px 2px 0;
@@ -34,7 +34,7 @@ summary > .words:not(.offer) {
   & img {
     width: 60px;
     height: 60px;
-    margin-left: 4px;
+    margin-inline-start: 4px;
   }
 }
 

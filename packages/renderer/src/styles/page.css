@@ -103,7 +103,7 @@ a.face {
 
 .action {
   flex: none;
-  margin-right: 5px;
+  margin-inline-end: 5px;
   padding: 8px 16px;
   border-radius: var(--button-radius, 24px);
   background: var(--accent);

@@ -32,7 +32,7 @@
   line-height: 1.5rem;
 
   & img {
-    margin-left: 0;
+    margin-inline-start: 0;
   }
 
   &:hover .words {
@@ -45,12 +45,12 @@
 .tile .words,
 .card .words,
 .photo figcaption {
-  padding-left: 0;
+  padding-inline-start: 0;
 }
 
 .row a.face::after {
   content: "";
-  margin-right: 14px;
+  margin-inline-end: 14px;
   padding: 6px;
   background: var(--accent);
   clip-path: var(--arrow);
