@@ -1,9 +1,12 @@
+import { createWebhookSender } from "@fingerpost/providers/webhooks";
 import type { WebhookServices } from "@fingerpost/server/webhooks/services";
 
 import type { StandIn, StandInOptions } from "./stand-in";
 
-export interface WebhookStandIn extends StandIn<WebhookServices> {}
+export type WebhookStandIn = StandIn<WebhookServices>;
 
-export async function startWebhookStandIn(_options: StandInOptions): Promise<WebhookStandIn> {
-  return { services: {} };
+/** The real sender, which here may also reach a receiver on the developer's own machine. */
+export async function startWebhookStandIn(_options?: StandInOptions): Promise<WebhookStandIn> {
+  const sendWebhook = createWebhookSender({ allowedAddresses: ["127.0.0.1", "::1"] });
+  return { services: { sendWebhook } };
 }

@@ -1,0 +1,52 @@
+import * as z from "zod";
+
+import { type Question, questionSchema } from "./blocks/form";
+import type { CsvRow } from "./csv";
+import { idSchema } from "./ids";
+import { instantSchema } from "./time";
+
+export const WEBHOOK_STATUSES = ["none", "sent", "failed"] as const;
+
+export const contactSchema = z.object({
+  id: idSchema,
+  pageId: idSchema,
+  blockId: idSchema,
+  blockTitle: z.string(),
+  /** The form's fields as they were when it was filled in. */
+  questions: z.array(questionSchema),
+  values: z.record(z.string(), z.string()),
+  email: z.string().nullable(),
+  createdAt: instantSchema,
+  webhookStatus: z.enum(WEBHOOK_STATUSES),
+  /** Whether a delivery is still being tried. The status is `none` until then. */
+  webhookPending: z.boolean(),
+});
+export type Contact = z.output<typeof contactSchema>;
+
+// A field may be called "constructor", which every object seems to have.
+function answerTo(key: string, values: Contact["values"]): string {
+  return (Object.hasOwn(values, key) && values[key]) || "";
+}
+
+/** The questions that were answered, in the form's order. */
+export function answeredQuestions(contact: Contact): (Question & { answer: string })[] {
+  return contact.questions
+    .map((question) => ({ ...question, answer: answerTo(question.key, contact.values) }))
+    .filter(({ answer }) => answer !== "");
+}
+
+/** One column for each key, in the order of the first form that has it. */
+export function exportKeys(forms: Question[][]): string[] {
+  return [...new Set(forms.flat().map(({ key }) => key))];
+}
+
+export function exportHeader(keys: string[]): CsvRow {
+  return ["createdAt", "block title", ...keys];
+}
+
+export function exportRow(
+  { createdAt, blockTitle, values }: Pick<Contact, "createdAt" | "blockTitle" | "values">,
+  keys: string[],
+): CsvRow {
+  return [createdAt, blockTitle, ...keys.map((key) => answerTo(key, values))];
+}
