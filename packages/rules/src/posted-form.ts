@@ -5,6 +5,10 @@ export function answerName(key: string): string {
   return ANSWER_PREFIX + key;
 }
 
+export function asksForName({ kind, key }: { kind: string; key: string }): boolean {
+  return kind === "text" && /^((whats_)?your_|full_?|first_?)*name$/i.test(key);
+}
+
 /** A form's controls as the body of `POST /submissions`. The page's script uses it too. */
 export function submissionFrom(controls: {
   forEach(visit: (value: unknown, name: string) => void): void;

@@ -1,6 +1,6 @@
 import type { Question } from "@fingerpost/rules/blocks/form";
 import { type Contact, WEBHOOK_STATUSES } from "@fingerpost/rules/contacts";
-import { boolean, index, jsonb, pgTable, smallint, text, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "../columns";
 import { blocks, pages } from "./pages";

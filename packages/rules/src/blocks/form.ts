@@ -58,12 +58,6 @@ export const formBlock = defineBlock({
   shown: (config) => config,
 });
 
-export const EMAIL_SIGN_UP: z.output<typeof formSchema> = {
-  title: "Join my mailing list",
-  thanks: "Thank you. You're on the list.",
-  fields: [{ key: "email", label: "E-mail", kind: "email", required: true, options: [] }],
-};
-
 /** The key of a new field, in the label's own script: "Your name?" gives `your_name`. */
 export function newFieldKey(label: string, taken: string[]): string {
   const words = label.toLowerCase().normalize("NFC").replace(/['’-]/g, "");
