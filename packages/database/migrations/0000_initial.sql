@@ -70,6 +70,31 @@ CREATE TABLE "verifications" (
 	CONSTRAINT "verifications_identifier_unique" UNIQUE("identifier")
 );
 --> statement-breakpoint
+CREATE TABLE "form_versions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"block_id" uuid NOT NULL,
+	"questions" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "submissions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"page_id" uuid NOT NULL,
+	"block_id" uuid NOT NULL,
+	"form_version_id" uuid NOT NULL,
+	"values" jsonb NOT NULL,
+	"email" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"webhook_status" text DEFAULT 'none' NOT NULL,
+	"webhook_pending" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "webhooks" (
+	"page_id" uuid PRIMARY KEY NOT NULL,
+	"url" text NOT NULL,
+	"sealed_secret" text NOT NULL,
+	"active" boolean NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"page_id" uuid NOT NULL,
@@ -134,6 +159,11 @@ CREATE TABLE "memberships" (
 --> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "form_versions" ADD CONSTRAINT "form_versions_block_id_blocks_id_fk" FOREIGN KEY ("block_id") REFERENCES "public"."blocks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_block_id_blocks_id_fk" FOREIGN KEY ("block_id") REFERENCES "public"."blocks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "submissions" ADD CONSTRAINT "submissions_form_version_id_form_versions_id_fk" FOREIGN KEY ("form_version_id") REFERENCES "public"."form_versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pages" ADD CONSTRAINT "pages_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slug_holds" ADD CONSTRAINT "slug_holds_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -144,6 +174,10 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 CREATE INDEX "challenges_email_index" ON "challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "logins_user_id_index" ON "logins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "form_versions_block_id_index" ON "form_versions" USING btree ("block_id");--> statement-breakpoint
+CREATE INDEX "submissions_page_id_created_at_id_index" ON "submissions" USING btree ("page_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "submissions_block_id_created_at_id_index" ON "submissions" USING btree ("block_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "submissions_form_version_id_index" ON "submissions" USING btree ("form_version_id");--> statement-breakpoint
 CREATE INDEX "blocks_page_id_index" ON "blocks" USING btree ("page_id");--> statement-breakpoint
 CREATE INDEX "pages_owner_id_index" ON "pages" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "slug_holds_owner_id_index" ON "slug_holds" USING btree ("owner_id");--> statement-breakpoint
