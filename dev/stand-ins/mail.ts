@@ -8,13 +8,20 @@ import type pg from "pg";
 import { SMTPServer, type SMTPServerDataStream, type SMTPServerSession } from "smtp-server";
 
 import { createMailbox, keepMessage, type Message, readMessages } from "./mailbox";
-import { mailboxPage } from "./mailbox-page";
+import { escaped, sendPage } from "./plain-page";
 import type { StandIn, StandInOptions } from "./stand-in";
 
 export interface MailStandIn extends StandIn<MailServices> {
   /** What was sent to an address or a number, newest first, once queued mail has gone out. */
   sentTo(to: string): Promise<Message[]>;
   lastCode(to: string): Promise<string>;
+}
+
+const INTRODUCTION = "Mail and texts that Fingerpost sent. Reload to see new ones.";
+
+function article({ to, subject, text, attachments, sentAt }: Message): string {
+  const details = [`To ${to}`, sentAt, ...attachments.map(({ filename }) => filename)].join(" · ");
+  return `<article><h2>${escaped(subject)}</h2><small>${escaped(details)}</small><p>${escaped(text)}</p></article>`;
 }
 
 /** An SMTP server on loopback and an SMS service, which both deliver to the mailbox. */
@@ -61,7 +68,7 @@ export async function startMailStandIn({ clock }: StandInOptions): Promise<MailS
         readMessages(pool, query.to),
       );
       app.get("/dev/mailbox", async (_request, reply) =>
-        reply.type("text/html; charset=utf-8").send(mailboxPage(await readMessages(pool))),
+        sendPage(reply, "Mailbox", INTRODUCTION + (await readMessages(pool)).map(article).join("")),
       );
     },
     sentTo: (to) => readMessages(pool, to),

@@ -1,10 +1,26 @@
+import { parsePhoneNumberFromString } from "libphonenumber-js";
 import * as z from "zod";
 
+import { ROLES } from "./rights";
 import { emailSchema } from "./text";
 
 export const IDENTITY_PROVIDERS = ["google", "apple"] as const;
 export type IdentityProvider = (typeof IDENTITY_PROVIDERS)[number];
 export const AUTH_PROVIDERS = ["email", ...IDENTITY_PROVIDERS] as const;
+
+export const PROVIDER_NAMES: Record<IdentityProvider, string> = {
+  google: "Google",
+  apple: "Apple",
+};
+
+/** What a provider calls our app on each platform where its sign-in is set up. */
+export const clientIdsSchema = z.partialRecord(z.enum(["ios", "android", "web"]), z.string());
+export type ClientIds = z.output<typeof clientIdsSchema>;
+
+/** Apple posts a browser sign-in to this path of the server, which passes it on to the app. */
+export const APPLE_RETURN_PATHS = { web: "/auth/apple/web", phone: "/auth/apple/phone" };
+/** The app's route to which a provider's page returns. */
+export const RETURN_ROUTE = "oauthredirect";
 
 export const MIN_PASSWORD_CHARACTERS = 8;
 export const MAX_PASSWORD_CHARACTERS = 128;
@@ -38,3 +54,22 @@ export const codeSchema = z
   .string(NO_CODE)
   .overwrite((typed) => typed.normalize("NFKC").replace(/[\s\p{Cf}\p{Pd}]/gu, ""))
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), NO_CODE);
+
+export const passwordChangeSchema = newLoginSchema.pick({ password: true });
+
+const NO_NUMBER = "Enter the number with its country code, like +91 98765 43210";
+
+export const twoStepPhoneSchema = z.object({
+  phone: z
+    .string(NO_NUMBER)
+    .overwrite((typed) => {
+      const parsed = parsePhoneNumberFromString(typed.trim().replace(/^00/, "+"));
+      return parsed?.isPossible() ? parsed.number : "";
+    })
+    .min(1, NO_NUMBER),
+});
+
+export const invitationSchema = z.object({
+  email: emailSchema,
+  role: z.enum(ROLES, "The role is owner or editor"),
+});

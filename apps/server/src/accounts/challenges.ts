@@ -1,13 +1,13 @@
 import { randomInt, randomUUID } from "node:crypto";
 
 import { ApiError } from "@fingerpost/contract/errors";
-import type { Challenge } from "@fingerpost/contract/routes/accounts";
+import type { Challenge, CodeAnswer } from "@fingerpost/contract/routes/accounts";
 import type { Queries } from "@fingerpost/database/connection";
 import { challenges } from "@fingerpost/database/schema/accounts";
 import { CODE_DIGITS, CODE_MINUTES, CODE_TRIES } from "@fingerpost/rules/accounts";
 import { countOf } from "@fingerpost/rules/text";
 import { MINUTE_MS } from "@fingerpost/rules/time";
-import { eq, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { queueJob } from "../jobs/job";
@@ -15,9 +15,11 @@ import { keyedHash, seal } from "../secrets";
 import { codesSent, wrongCodes } from "./limits";
 import { sendCode } from "./send-code";
 
-export type ChallengeRow = typeof challenges.$inferSelect;
+type ChallengeRow = typeof challenges.$inferSelect;
 type Request = Pick<ChallengeRow, "email" | "phone" | "intent">;
 type CodeColumns = Pick<ChallengeRow, "codeHash" | "tries" | "expiresAt">;
+
+export const confirmsPhone = sql`(${challenges.intent}->>'kind' = 'confirmPhone')`;
 
 /** By intent, so that a stranger who asks for resets can't keep the owner from signing in. */
 function limitKey({ intent, email }: Request): string {
@@ -66,17 +68,18 @@ export async function resendCode(context: Context, id: string): Promise<void> {
   });
 }
 
-/** Gives the challenge for its right code, once. */
+/** Gives the challenge for its right code, once. `scope` says which challenges the caller takes. */
 export async function redeemCode(
   context: Context,
-  { challenge: id, code }: { challenge: string; code: string },
+  { challenge: id, code }: CodeAnswer,
+  scope: SQL | undefined,
 ): Promise<ChallengeRow> {
   const { db } = context;
   // The try is counted before the code is looked at, so guesses sent together get no extra ones.
   const [challenge] = await db
     .update(challenges)
     .set({ tries: sql`${challenges.tries} + 1` })
-    .where(eq(challenges.id, id))
+    .where(and(eq(challenges.id, id), scope))
     .returning();
   if (!challenge) throw closed();
   if (challenge.expiresAt <= context.now()) {

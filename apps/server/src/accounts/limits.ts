@@ -8,14 +8,14 @@ import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 import { type Context, perServer } from "../context";
 import { keyedHash } from "../secrets";
 
-interface Limit {
+export interface Limit {
   /** Counts one use, and refuses with 429 when there is none left. */
   spend(context: Context, key: string): Promise<void>;
   clear(context: Context, key: string): Promise<void>;
 }
 
 /** Kept in PostgreSQL, so that it holds across processes. Keys are hashed: they are addresses. */
-function defineLimit(things: string, points: number, windowMs: number): Limit {
+export function defineLimit(things: string, points: number, windowMs: number): Limit {
   const limiterFor = perServer(
     ({ db }) =>
       new RateLimiterPostgres({

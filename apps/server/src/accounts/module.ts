@@ -1,20 +1,45 @@
 import type { Module } from "../module";
+import { addAppleReturns, revokeAppleGrant } from "./apple";
 import { resendCode } from "./challenges";
-import { proposePassword, signInWithPassword } from "./passwords";
+import { deleteAccount } from "./delete-account";
+import { hashInTurn } from "./hashing";
+import { signInOptions, signInWithIdentity } from "./identities";
+import { proposePassword, replacePassword, signInWithPassword } from "./passwords";
+import { confirmPhone, loadSecurity, proposePhone, setPhone, setTwoStep } from "./security";
 import { sendCode } from "./send-code";
 import { closeSession } from "./sessions";
 import { submitCode } from "./submit-code";
+import { sweepAccounts } from "./sweep";
 import { loadUser } from "./users";
 
 export const accountsModule: Module = {
-  routes({ on }, context) {
+  routes({ on, app }, context) {
+    on("getSignInOptions", ({ reply }) => {
+      reply.header("cache-control", "no-store");
+      return signInOptions(context);
+    });
     on("signUp", ({ body }) => proposePassword(context, "signUp", body));
-    on("signIn", ({ body }) => signInWithPassword(context, body));
+    on("signIn", ({ body }) =>
+      "idToken" in body ? signInWithIdentity(context, body) : signInWithPassword(context, body),
+    );
     on("resetPassword", ({ body }) => proposePassword(context, "resetPassword", body));
     on("submitCode", ({ body }) => submitCode(context, body));
     on("resendCode", ({ body }) => resendCode(context, body.challenge));
     on("signOut", ({ caller }) => closeSession(context, caller.sessionId));
+    app.register((scope) => addAppleReturns(scope, context));
+
     on("getAccount", ({ caller }) => loadUser(context, caller.userId));
+    on("changeAccount", ({ caller, body }) =>
+      setTwoStep(context, caller.userId, body.twoStepEnabled),
+    );
+    on("deleteAccount", ({ caller }) => deleteAccount(context, caller));
+    on("getSecurity", ({ caller }) => loadSecurity(context, caller.userId));
+    on("changePassword", async ({ caller, body }) =>
+      replacePassword(context, caller, await hashInTurn(body.password)),
+    );
+    on("addPhone", ({ caller, body }) => proposePhone(context, caller, body.phone));
+    on("confirmPhone", ({ caller, body }) => confirmPhone(context, caller, body));
+    on("removePhone", ({ caller }) => setPhone(context, caller.userId, null));
   },
-  jobs: [sendCode],
+  jobs: [sendCode, revokeAppleGrant, sweepAccounts],
 };

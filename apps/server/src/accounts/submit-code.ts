@@ -1,12 +1,13 @@
 import { ApiError } from "@fingerpost/contract/errors";
-import type { SignInStep } from "@fingerpost/contract/routes/accounts";
+import type { CodeAnswer, SignInStep } from "@fingerpost/contract/routes/accounts";
 import { users } from "@fingerpost/database/schema/accounts";
+import { not } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { notFound } from "../http/refusals";
-import { openChallenge, redeemCode } from "./challenges";
-import { passwordTries } from "./limits";
-import { setPassword } from "./passwords";
+import { confirmsPhone, openChallenge, redeemCode } from "./challenges";
+import { linkIdentity } from "./identities";
+import { replacePassword, storePassword } from "./passwords";
 import { openSession, twoStepPhone } from "./sessions";
 import { findUserByEmail, type UserRow } from "./users";
 
@@ -18,16 +19,13 @@ function createAccount(context: Context, email: string, passwordHash: string): P
       .onConflictDoNothing()
       .returning();
     if (!user) throw new ApiError(409, "has_account", "This address has an account. Sign in.");
-    await setPassword(transaction, { userId: user.id, email }, passwordHash);
+    await storePassword(transaction, user.id, passwordHash);
     return user;
   });
 }
 
-export async function submitCode(
-  context: Context,
-  answer: { challenge: string; code: string },
-): Promise<SignInStep> {
-  const { email, phone: textedTo, intent } = await redeemCode(context, answer);
+export async function submitCode(context: Context, answer: CodeAnswer): Promise<SignInStep> {
+  const { email, phone: textedTo, intent } = await redeemCode(context, answer, not(confirmsPhone));
   if (intent.kind === "signUp") {
     return openSession(context, await createAccount(context, email, intent.passwordHash));
   }
@@ -35,14 +33,14 @@ export async function submitCode(
   const user = await findUserByEmail(context.db, email);
   const phone = user && twoStepPhone(context, user);
   // The mailbox alone must not get past a second step that goes by text.
-  if (phone && !textedTo) return openChallenge(context, { email, phone, intent });
+  if (phone && phone !== textedTo) return openChallenge(context, { email, phone, intent });
 
+  if (intent.kind === "linkIdentity") {
+    return openSession(context, await linkIdentity(context, email, intent));
+  }
   if (!user) throw notFound("Account");
   if (intent.kind === "resetPassword") {
-    await context.db.transaction((transaction) =>
-      setPassword(transaction, { userId: user.id, email }, intent.passwordHash),
-    );
-    await passwordTries.clear(context, email);
+    await replacePassword(context, { userId: user.id, email }, intent.passwordHash);
   }
   return openSession(context, user);
 }

@@ -1,8 +1,12 @@
 import {
   AUTH_PROVIDERS,
+  clientIdsSchema,
   codeSchema,
+  IDENTITY_PROVIDERS,
   loginSchema,
   newLoginSchema,
+  passwordChangeSchema,
+  twoStepPhoneSchema,
 } from "@fingerpost/rules/accounts";
 import { idSchema } from "@fingerpost/rules/ids";
 import { PLAN_IDS } from "@fingerpost/rules/plans";
@@ -37,7 +41,43 @@ export type Challenge = z.output<typeof challengeSchema>;
 const signInStepSchema = z.union([signedInSchema, challengeSchema]);
 export type SignInStep = z.output<typeof signInStepSchema>;
 
+const providerSchema = z.enum(IDENTITY_PROVIDERS);
+
+const identityProofSchema = z.object({
+  provider: providerSchema,
+  idToken: z.string().max(8192),
+  nonce: z.string().max(256),
+  /** Apple's, which the server trades for the token that it revokes when the account is deleted. */
+  authorizationCode: z.string().max(1024).optional(),
+});
+export type IdentityProof = z.output<typeof identityProofSchema>;
+
+const signInOptionsSchema = z.object({
+  /** For one identity token, within the hour. */
+  nonce: z.string(),
+  clientIds: z.record(providerSchema, clientIdsSchema),
+});
+export type SignInOptions = z.output<typeof signInOptionsSchema>;
+
+const securitySchema = z.object({
+  waysIn: z.array(z.enum(AUTH_PROVIDERS)),
+  /** Whether this server can send text messages. */
+  canText: z.boolean(),
+  phone: z.string().nullable(),
+});
+export type Security = z.output<typeof securitySchema>;
+
+const answerSchema = z.object({ challenge: idSchema, code: codeSchema });
+export type CodeAnswer = z.output<typeof answerSchema>;
+
 export const accountRoutes = defineRoutes({
+  getSignInOptions: {
+    method: "GET",
+    path: "/auth/options",
+    summary: "The identity providers that are set up, and a nonce for one sign-in",
+    access: "public",
+    response: signInOptionsSchema,
+  },
   signUp: {
     method: "POST",
     path: "/auth/sign-up",
@@ -51,7 +91,10 @@ export const accountRoutes = defineRoutes({
     path: "/auth/sign-in",
     summary: "Sign in; with two-step on, this sends a code",
     access: "public",
-    body: loginSchema,
+    body: z.discriminatedUnion("provider", [
+      loginSchema.extend({ provider: z.literal("email").optional() }),
+      identityProofSchema,
+    ]),
     response: signInStepSchema,
   },
   resetPassword: {
@@ -67,7 +110,7 @@ export const accountRoutes = defineRoutes({
     path: "/auth/code",
     summary: "Answer a challenge; a mailed code leads to a texted one where two-step goes by text",
     access: "public",
-    body: z.object({ challenge: idSchema, code: codeSchema }),
+    body: answerSchema,
     response: signInStepSchema,
   },
   resendCode: {
@@ -89,5 +132,54 @@ export const accountRoutes = defineRoutes({
     summary: "The signed-in account",
     access: "account",
     response: userSchema,
+  },
+  changeAccount: {
+    method: "PATCH",
+    path: "/account",
+    summary: "Turn two-step sign-in on or off",
+    access: "recentSignIn",
+    body: userSchema.pick({ twoStepEnabled: true }),
+    response: userSchema,
+  },
+  deleteAccount: {
+    method: "DELETE",
+    path: "/account",
+    summary: "Delete the account with all that it owns",
+    access: "recentSignIn",
+  },
+  getSecurity: {
+    method: "GET",
+    path: "/account/security",
+    summary: "The account's ways of signing in, and where its codes go",
+    access: "account",
+    response: securitySchema,
+  },
+  changePassword: {
+    method: "POST",
+    path: "/account/password",
+    summary: "Set a password, and end the account's other sessions",
+    access: "recentSignIn",
+    body: passwordChangeSchema,
+  },
+  addPhone: {
+    method: "POST",
+    path: "/account/phone",
+    summary: "Text a code to the number that two-step codes should go to",
+    access: "recentSignIn",
+    body: twoStepPhoneSchema,
+    response: challengeSchema,
+  },
+  confirmPhone: {
+    method: "POST",
+    path: "/account/phone/code",
+    summary: "Confirm that number with its code",
+    access: "account",
+    body: answerSchema,
+  },
+  removePhone: {
+    method: "DELETE",
+    path: "/account/phone",
+    summary: "Send two-step codes by mail again",
+    access: "recentSignIn",
   },
 });
