@@ -89,6 +89,7 @@ export const PAGE_STATUSES = ["draft", "published", "unpublished"] as const;
 export const pageSchema = pageFieldsSchema.extend({
   id: idSchema,
   ownerId: idSchema,
+  ownerEmail: z.string(),
   /** The short link. */
   url: z.string(),
   status: z.enum(PAGE_STATUSES),

@@ -55,4 +55,9 @@ export function allowanceRefusal(plan: PlanId, allowance: Allowance, used: numbe
   return `The ${name} plan allows ${countOf(allowed, ...ALLOWANCE_WORDS[allowance])}.`;
 }
 
+/** A refusal as told to a member whose own plan is not the one in question. */
+export function askOwner(refusal: string, ownerEmail: string): string {
+  return `${refusal} Ask ${ownerEmail} to upgrade.`;
+}
+
 export const PAGE_FULL = `A page holds up to ${countOf(MAX_BLOCKS_PER_PAGE, "block")}.`;

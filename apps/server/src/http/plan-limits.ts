@@ -1,5 +1,5 @@
 import { ApiError } from "@fingerpost/contract/errors";
-import { type Feature, featureRefusal } from "@fingerpost/rules/plans";
+import { askOwner, type Feature, featureRefusal } from "@fingerpost/rules/plans";
 
 import type { Member } from "./guard";
 
@@ -10,7 +10,7 @@ import type { Member } from "./guard";
 export function enforcePlan(refusal: string | null, member?: Member): void {
   if (refusal === null) return;
   if (!member || member.userId === member.ownerId) throw new ApiError(402, "plan_limit", refusal);
-  throw new ApiError(402, "owner_plan_limit", `${refusal} Ask ${member.ownerEmail} to upgrade.`);
+  throw new ApiError(402, "owner_plan_limit", askOwner(refusal, member.ownerEmail));
 }
 
 export function requireFeature(member: Member, feature: Feature): void {

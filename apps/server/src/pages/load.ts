@@ -29,7 +29,7 @@ export async function findPages(
   const found = await db
     .select({
       row: pages,
-      owner: { plan: users.plan, planExpiresAt: users.planExpiresAt },
+      owner: { email: users.email, plan: users.plan, planExpiresAt: users.planExpiresAt },
       paymentStatus: paymentAccounts.status,
     })
     .from(pages)
@@ -41,6 +41,7 @@ export async function findPages(
   return found.map(({ row, owner, paymentStatus }) => ({
     id: row.id,
     ownerId: row.ownerId,
+    ownerEmail: owner.email,
     title: row.title,
     slug: row.slug,
     url: `${context.settings.PUBLIC_URL}/${row.slug}`,
