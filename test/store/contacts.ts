@@ -61,7 +61,10 @@ export const handlers: Handlers = {
   exportContacts({ state, page, query }) {
     const contacts = listed(state, page.id, query.blockId);
     const keys = exportKeys(contacts.map((contact) => contact.questions));
-    return csvLines([exportHeader(keys), ...contacts.map((contact) => exportRow(contact, keys))]);
+    return csvLines([
+      exportHeader(keys),
+      ...contacts.map((contact) => exportRow(contact, contact.blockTitle, keys)),
+    ]);
   },
   deleteContact: ({ state, params }) => void contactsOf(state).delete(params.contactId),
   getWebhook: ({ state, page }) => ({ webhook: webhooksOf(state).get(page.id) ?? null }),

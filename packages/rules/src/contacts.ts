@@ -72,7 +72,8 @@ export function exportHeader(keys: string[]): CsvRow {
 }
 
 export function exportRow(
-  { createdAt, blockTitle, values }: Pick<Contact, "createdAt" | "blockTitle" | "values">,
+  { createdAt, values }: Pick<Contact, "createdAt" | "values">,
+  blockTitle: string,
   keys: string[],
 ): CsvRow {
   return [createdAt, blockTitle, ...keys.map((key) => answerTo(key, values))];

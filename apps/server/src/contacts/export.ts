@@ -4,13 +4,15 @@ import type { Queries } from "@fingerpost/database/connection";
 import { formVersions, submissions } from "@fingerpost/database/schema/contacts";
 import { blocks } from "@fingerpost/database/schema/pages";
 import type { BlockConfig } from "@fingerpost/rules/block-types";
-import { exportHeader, exportKeys, exportRow } from "@fingerpost/rules/contacts";
+import { type Contact, exportHeader, exportKeys, exportRow } from "@fingerpost/rules/contacts";
 import { BYTE_ORDER_MARK, csvLines } from "@fingerpost/rules/csv";
 import { and, eq, sql } from "drizzle-orm";
 
 import { type ContactFilter, following, hasContacts, IN_PAGE_ORDER, NEWEST_FIRST } from "./list";
 
 const BATCH_ROWS = 1000;
+
+type Row = Pick<Contact, "id" | "blockId" | "values" | "createdAt">;
 
 interface Layout {
   keys: string[];
@@ -46,28 +48,27 @@ async function layoutOf(db: Queries, { pageId, blockId }: ContactFilter): Promis
   };
 }
 
+/** In plain SQL, since Drizzle's mapping of rows and dates would take longer than writing them. */
+async function readBatch(db: Queries, filter: ContactFilter, last?: Row): Promise<Row[]> {
+  const { rows } = await db.execute<Row>(sql`
+    select id, block_id as "blockId", "values",
+      to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt"
+    from ${submissions}
+    where ${following(filter, last)}
+    order by ${NEWEST_FIRST}
+    limit ${BATCH_ROWS}`);
+  return rows;
+}
+
 /** A query for each batch, so that a slow download holds no connection. */
 async function* lines(db: Queries, filter: ContactFilter, layout: Layout): AsyncGenerator<string> {
-  const { id, blockId, values } = submissions;
-  // Three times as fast as making a Date of each row.
-  const createdAt = sql<string>`
-    to_char(${submissions.createdAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
-
-  yield BYTE_ORDER_MARK + csvLines([exportHeader(layout.keys)]);
-  for (let rest = following(filter); rest;) {
-    const rows = await db
-      .select({ id, blockId, values, createdAt })
-      .from(submissions)
-      .where(rest)
-      .orderBy(...NEWEST_FIRST)
-      .limit(BATCH_ROWS);
-    rest = rows.length === BATCH_ROWS ? following(filter, rows.at(-1)) : undefined;
-    yield csvLines(
-      rows.map((row) =>
-        exportRow({ ...row, blockTitle: layout.titles.get(row.blockId) ?? "" }, layout.keys),
-      ),
-    );
-  }
+  const { keys, titles } = layout;
+  yield BYTE_ORDER_MARK + csvLines([exportHeader(keys)]);
+  let rows: Row[] = [];
+  do {
+    rows = await readBatch(db, filter, rows.at(-1));
+    yield csvLines(rows.map((row) => exportRow(row, titles.get(row.blockId) ?? "", keys)));
+  } while (rows.length === BATCH_ROWS);
 }
 
 export async function exportContacts(db: Queries, filter: ContactFilter): Promise<Readable> {

@@ -5,7 +5,7 @@ import { blocks } from "@fingerpost/database/schema/pages";
 import type { Contact } from "@fingerpost/rules/contacts";
 import { idSchema } from "@fingerpost/rules/ids";
 import { instantSchema } from "@fingerpost/rules/time";
-import { and, desc, eq, getTableColumns, not, or, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, not, or, type SQL, sql } from "drizzle-orm";
 import * as z from "zod";
 
 import { invalid } from "../http/refusals";
@@ -22,7 +22,7 @@ type Position = Pick<Contact, "createdAt" | "id">;
 const blockTitle = sql<string>`${blocks.config} ->> 'title'`;
 const positionSchema = z.object({ createdAt: instantSchema, id: idSchema });
 
-export const NEWEST_FIRST = [desc(submissions.createdAt), desc(submissions.id)];
+export const NEWEST_FIRST = sql`${submissions.createdAt} desc, ${submissions.id} desc`;
 export const IN_PAGE_ORDER = [sql`${blocks.place} collate "C"`, blocks.id];
 
 /** The condition for a filter's contacts that come after `last` in the list. */
@@ -52,7 +52,7 @@ export async function findContacts(
     .innerJoin(blocks, eq(blocks.id, submissions.blockId))
     .innerJoin(formVersions, eq(formVersions.id, formVersionId))
     .where(condition)
-    .orderBy(...NEWEST_FIRST)
+    .orderBy(NEWEST_FIRST)
     .limit(limit);
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
