@@ -124,6 +124,12 @@ describe("deliveries", () => {
     expect(await page.contacts()).toEqual([]);
   });
 
+  test("an account sends 30 tests an hour", async () => {
+    const { api, params } = await setUp();
+    await Promise.all(Array.from({ length: 30 }, () => api.testWebhook({ params })));
+    await expect(api.testWebhook({ params })).rejects.toThrow("Too many test deliveries");
+  });
+
   test("the secret outlasts a change, and is stored encrypted", async () => {
     const { secret, turnOff } = await setUp();
     expect(await turnOff()).toMatchObject({ active: false, secret });

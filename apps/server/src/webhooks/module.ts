@@ -1,7 +1,12 @@
+import { HOUR_MS } from "@fingerpost/rules/time";
+
+import { defineLimit } from "../accounts/limits";
 import { requireFeature } from "../http/plan-limits";
 import type { Module } from "../module";
 import { deliverWebhook, sendTestDelivery } from "./deliveries";
 import { findWebhook, replaceSecret, saveWebhook } from "./endpoints";
+
+const testDeliveries = defineLimit("test deliveries", 30, HOUR_MS);
 
 export const webhooksModule: Module = {
   jobs: [deliverWebhook],
@@ -16,6 +21,7 @@ export const webhooksModule: Module = {
     on("replaceWebhookSecret", ({ member }) => replaceSecret(context, member.pageId));
     on("testWebhook", async ({ member }) => {
       requireFeature(member, "webhooks");
+      await testDeliveries.spend(context, member.ownerId);
       return sendTestDelivery(context, member.pageId);
     });
   },
