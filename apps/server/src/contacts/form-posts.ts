@@ -1,3 +1,4 @@
+import { notSentPage } from "@fingerpost/renderer/documents/not-sent";
 import { idSchema } from "@fingerpost/rules/ids";
 import { submissionFrom } from "@fingerpost/rules/posted-form";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
@@ -5,7 +6,7 @@ import * as z from "zod";
 
 import type { Context } from "../context";
 import { refusalFor } from "../http/errors";
-import { sendNotFound, sendPageAgain } from "../public-page/send";
+import { sendDocument, sendNotFound, sendPageAgain } from "../public-page/send";
 
 const FORM_TYPE = "application/x-www-form-urlencoded";
 
@@ -34,10 +35,9 @@ export async function sendRefusedPost(
   const refusal = refusalFor(error, reply.request);
   const post = postSchema.safeParse(reply.request.body).data;
   if (!post) throw refusal;
-  await sendPageAgain(context, reply.code(refusal.status), post.pageId, {
-    ...post,
-    error: refusal,
-  });
+  reply.code(refusal.status);
+  if (refusal.code === "form_closed") await sendDocument(reply, notSentPage(refusal.message));
+  else await sendPageAgain(context, reply, post.pageId, { ...post, error: refusal });
 }
 
 export function acceptFormPosts(app: FastifyInstance, context: Context): void {
