@@ -30,6 +30,7 @@ function draftPage(owner: User, { title, slug, timeZone = "UTC" }: NewPage): Pag
     ...DEFAULT_DESIGN,
     id: randomUUID(),
     ownerId: owner.id,
+    ownerEmail: owner.email,
     title,
     slug,
     timeZone,
