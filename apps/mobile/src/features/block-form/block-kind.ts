@@ -23,8 +23,8 @@ export interface FieldsProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   page: Page;
   isNew: boolean;
-  /** Leaves the form for the one that makes a link of each line. */
-  onPasteList(text: string): void;
+  /** Leaves a new block's form for the one that makes a link of each line. */
+  onPasteList?: (text: string) => void;
 }
 
 /** All that the app needs to offer, list and edit one type of block. */

@@ -76,9 +76,13 @@ export function FormSwitch<Values extends FieldValues>({
 export function FormDateTime<Values extends FieldValues>({
   control,
   name,
+  alsoChecks,
   ...props
-}: Controlled<Values, ComponentProps<typeof DateTimeField>>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+}: Controlled<Values, ComponentProps<typeof DateTimeField>> & {
+  /** Another field, whose rule depends on this one. */
+  alsoChecks?: FieldPath<Values>;
+}): ReactNode {
+  const { field, fieldState } = useController({ control, name, rules: { deps: alsoChecks } });
   return (
     <DateTimeField
       {...props}

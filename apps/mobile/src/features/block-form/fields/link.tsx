@@ -12,7 +12,7 @@ function LinkFields({ form, isNew, onPasteList }: FieldsProps<TypedConfig<"link"
   function followUrl(typed: string): void {
     const wasPasted = typed.length > before.current.typed.length + 1;
     before.current.typed = typed;
-    if (isNew && wasPasted) {
+    if (onPasteList && wasPasted) {
       const lines = withLineBreaks(typed);
       if (pastedLinks(lines).links.length > 1) return onPasteList(lines);
     }

@@ -1,0 +1,34 @@
+import { type Page, type PageChanges, pageFieldsSchema } from "@fingerpost/rules/page";
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+
+import { FormText } from "./controlled-fields";
+import { FormSheet } from "./form-sheet";
+import { changedKeys } from "./form-values";
+
+const profileSchema = pageFieldsSchema.pick({ title: true, bio: true, avatarUrl: true });
+
+interface Props {
+  page: Page;
+  onSave(changes: PageChanges): void;
+  onClose(): void;
+}
+
+export function ProfileForm({ page, onSave, onClose }: Props): ReactNode {
+  const [opened] = useState({ title: page.title, bio: page.bio, avatarUrl: page.avatarUrl });
+  const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: opened });
+  const save = form.handleSubmit((profile) => onSave(changedKeys(opened, profile)));
+
+  return (
+    <FormSheet
+      title="Edit profile"
+      isDirty={form.formState.isDirty}
+      onSave={() => void save()}
+      onClose={onClose}
+    >
+      <FormText control={form.control} name="title" label="Title" />
+      <FormText control={form.control} name="bio" label="Bio" multiline />
+    </FormSheet>
+  );
+}

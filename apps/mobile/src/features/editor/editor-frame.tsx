@@ -1,0 +1,98 @@
+import type { Page } from "@fingerpost/rules/page";
+import { hasRight } from "@fingerpost/rules/rights";
+import { Button, IconButton, Row, Screen, useIsWide } from "@fingerpost/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { usePageSync, useSyncStatus } from "../../lib/edits/use-page";
+import { useOnline } from "../../lib/online";
+import { useUser } from "../../lib/session";
+
+import { SavingSpinner, SyncBanners } from "./sync-notices";
+import type { Editor } from "./use-editor";
+import { usePublish } from "./use-publish";
+import { describeSync } from "./wording";
+
+export function goToPages(): void {
+  router.dismissTo("/");
+}
+
+function History({ pageId }: { pageId: string }): ReactNode {
+  const { undo, redo } = usePageSync(pageId);
+  const { canUndo, canRedo } = useSyncStatus(pageId);
+  const isWide = useIsWide();
+  const redoButton = (
+    <IconButton icon="redo-2" label="Redo" tone="accent" disabled={!canRedo} onPress={redo} />
+  );
+  // On a phone Redo comes and goes, on the side where it won't push Undo from under the thumb.
+  return (
+    <>
+      {!isWide && canRedo && redoButton}
+      <IconButton icon="undo-2" label="Undo" tone="accent" disabled={!canUndo} onPress={undo} />
+      {isWide && redoButton}
+    </>
+  );
+}
+
+function OwnerActions({ page }: { page: Page }): ReactNode {
+  const isWide = useIsWide();
+  const isOnline = useOnline();
+  const { publish, isPublishing } = usePublish(page.id);
+  const isLive = page.status === "published";
+  const share = (): void => router.navigate(`/pages/${page.id}/share`);
+  return (
+    <Row gap="sm">
+      {isWide && (
+        <Button label="Share" icon="share" variant="secondary" size="sm" onPress={share} />
+      )}
+      {!isWide && isLive && <IconButton icon="share" label="Share" tone="accent" onPress={share} />}
+      {!isLive && (
+        <Button
+          label="Publish"
+          size="sm"
+          loading={isPublishing}
+          disabled={!isOnline}
+          onPress={publish}
+        />
+      )}
+    </Row>
+  );
+}
+
+interface Props {
+  page: Page;
+  editor: Editor;
+  banner: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The header and its notices. They follow the queue without drawing the list again. */
+export function EditorFrame({ page, editor, banner, footer, children }: Props): ReactNode {
+  const status = useSyncStatus(page.id);
+  const mayManage = hasRight(page, useUser().id, "manage");
+  return (
+    <Screen
+      scroll={false}
+      title={page.title}
+      subtitle={`${page.status.replace(/^./, (first) => first.toUpperCase())} · ${describeSync(status)}`}
+      onBack={goToPages}
+      actions={
+        <>
+          {status.activity === "saving" && <SavingSpinner />}
+          <History pageId={page.id} />
+          {mayManage && <OwnerActions page={page} />}
+        </>
+      }
+      banner={
+        <>
+          <SyncBanners page={page} onReview={() => editor.open({ name: "unsaved" })} />
+          {banner}
+        </>
+      }
+      footer={footer}
+    >
+      {children}
+    </Screen>
+  );
+}

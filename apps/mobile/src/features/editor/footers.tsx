@@ -1,0 +1,77 @@
+import type { Block, Page } from "@fingerpost/rules/page";
+import { Button, Row, Text } from "@fingerpost/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { offerUndo, speak } from "./feedback";
+import type { Editor } from "./use-editor";
+
+export function PhoneFooter({ pageId, editor }: { pageId: string; editor: Editor }): ReactNode {
+  return (
+    <Row gap="sm">
+      <Button
+        grow
+        label="Preview"
+        icon="eye"
+        variant="secondary"
+        onPress={() => router.navigate(`/pages/${pageId}/preview`)}
+      />
+      <Button grow label="Add block" icon="plus" onPress={() => editor.startAdding("end")} />
+    </Row>
+  );
+}
+
+interface SelectionProps {
+  page: Page;
+  /** The rows in the list, which a search may have narrowed. */
+  listed: Block[];
+  selected: ReadonlySet<string>;
+  editor: Editor;
+}
+
+export function SelectionBar({ page, listed, selected, editor }: SelectionProps): ReactNode {
+  const blocks = page.blocks.filter(({ id }) => selected.has(id));
+  const ids = blocks.map(({ id }) => id);
+  const hasAll = ids.length > 0 && listed.every(({ id }) => selected.has(id));
+  const areHidden = ids.length > 0 && blocks.every(({ hidden }) => hidden);
+  const shared = { grow: true, size: "sm", disabled: ids.length === 0 } as const;
+
+  function remove(): void {
+    offerUndo(editor.edits.remove(ids));
+    editor.select(null);
+  }
+
+  return (
+    <>
+      <Row>
+        <Text grow variant="label" role="status">
+          {ids.length.toLocaleString("en")} selected
+        </Text>
+        <Button
+          size="sm"
+          variant="quiet"
+          label={hasAll ? "Select none" : "Select all"}
+          onPress={() => editor.select(hasAll ? [] : [...ids, ...listed.map(({ id }) => id)])}
+        />
+        <Button size="sm" variant="quiet" label="Done" onPress={() => editor.select(null)} />
+      </Row>
+      <Row gap="sm">
+        <Button
+          {...shared}
+          variant="secondary"
+          label="Move"
+          icon="arrow-up-down"
+          onPress={() => editor.open({ name: "move", ids })}
+        />
+        <Button
+          {...shared}
+          variant="secondary"
+          label={areHidden ? "Show" : "Hide"}
+          icon={areHidden ? "eye" : "eye-off"}
+          onPress={() => speak(editor.edits.setHidden(ids, !areHidden))}
+        />
+        <Button {...shared} variant="danger" label="Delete" icon="trash-2" onPress={remove} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import type { Page } from "@fingerpost/rules/page";
+import { countOf } from "@fingerpost/rules/text";
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  Row,
+  SearchField,
+  Stack,
+  Text,
+  useIsWide,
+} from "@fingerpost/ui";
+import type { ReactNode } from "react";
+
+import { ChecklistCard } from "../checklist/checklist-card";
+import { ProfileCard } from "./profile-card";
+import type { Editor } from "./use-editor";
+import { usePublish } from "./use-publish";
+
+/** All that scrolls away above the first row. */
+export function ListHeader({ page, editor }: { page: Page; editor: Editor }): ReactNode {
+  const isWide = useIsWide();
+  const { publish } = usePublish(page.id);
+  const editProfile = (): void => editor.open({ name: "profile" });
+  const addBlock = (): void => editor.startAdding("end");
+  return (
+    <Stack gap="xs">
+      <Stack gap="sm">
+        <ChecklistCard
+          page={page}
+          onAddPhoto={editProfile}
+          onAddBlock={addBlock}
+          onPublish={publish}
+        />
+        <ProfileCard page={page} onEdit={editProfile} />
+        {isWide && <Button label="Add block" icon="plus" onPress={addBlock} />}
+      </Stack>
+      {page.blocks.length > 0 && (
+        <Row>
+          <Stack grow paddingX="xs">
+            <Text variant="caption" weight="semibold" tone="muted" heading={2}>
+              {countOf(page.blocks.length, "block")}
+            </Text>
+          </Stack>
+          <IconButton icon="search" label="Search blocks" onPress={() => editor.search("")} />
+          <IconButton icon="list-checks" label="Select blocks" onPress={() => editor.select([])} />
+          <IconButton
+            icon="ellipsis"
+            label="More actions"
+            onPress={() => editor.open({ name: "listMenu" })}
+          />
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+export function SearchBar({ query, editor }: { query: string; editor: Editor }): ReactNode {
+  return (
+    <Row gap="xs">
+      <Stack grow>
+        <SearchField autoFocus label="Search blocks" value={query} onChangeText={editor.search} />
+      </Stack>
+      <Button size="sm" variant="quiet" label="Cancel" onPress={() => editor.search(null)} />
+    </Row>
+  );
+}
+
+export function NoBlocks({ query }: { query: string | null }): ReactNode {
+  return query ? (
+    <EmptyState
+      icon="search"
+      tone="neutral"
+      title="No blocks match"
+      message="Try another word from a title, an address or a text."
+    />
+  ) : (
+    <EmptyState
+      icon="rows-3"
+      title="No blocks yet"
+      message="Add a link, a photo or a form, then drag them into the order you want."
+    />
+  );
+}

@@ -1,0 +1,129 @@
+import {
+  Checkbox,
+  Icon,
+  IconButton,
+  IconTile,
+  makeStyles,
+  radius,
+  space,
+  Stack,
+  Switch,
+  Tappable,
+  Text,
+  TOUCH_PT,
+} from "@fingerpost/ui";
+import type { ReactNode } from "react";
+import { Platform, View, type ViewStyle } from "react-native";
+
+import type { RowLook } from "../row-look";
+import { STEPS } from "../steps";
+import type { RowActions } from "./row-actions";
+
+const SPOKEN_ACTIONS = [
+  ...STEPS.map(({ to, label }) => ({ name: to, label })),
+  { name: "delete", label: "Delete" },
+];
+
+export interface RowCardProps extends RowLook {
+  id: string;
+  height: number;
+  /** Null unless blocks are being selected. */
+  isSelected: boolean | null;
+  /** A card that is being carried or swiped takes no presses. */
+  actions: RowActions | null;
+}
+
+export function RowCard({ id, height, isSelected, actions, ...look }: RowCardProps): ReactNode {
+  const styles = useStyles();
+  const { title, detail } = look;
+  const toggle = (): void => actions?.toggleSelected(id);
+
+  function onSpokenAction(name: string): void {
+    const step = STEPS.find(({ to }) => to === name);
+    if (step) actions?.step(id, step.to);
+    else if (name === "delete") actions?.remove(id);
+  }
+
+  return (
+    <View style={[styles.card, isSelected && styles.selected, { height }]}>
+      <Tappable
+        still
+        testID="block-handle"
+        aria-label={`Reorder ${title}`}
+        onPress={() => actions?.openMove(id)}
+        style={styles.handle}
+      >
+        <Icon name="grip-vertical" tone="muted" />
+      </Tappable>
+      <Tappable
+        aria-label={`${title}, ${detail}`}
+        accessibilityActions={SPOKEN_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => onSpokenAction(nativeEvent.actionName)}
+        onPress={isSelected === null ? () => actions?.edit(id) : toggle}
+        onLongPress={toggle}
+        style={styles.body}
+      >
+        <IconTile name={look.icon} tone={look.isHeading ? "accent" : "neutral"} />
+        <Stack grow>
+          <Text
+            testID="block-title"
+            variant="label"
+            tone={look.isShown ? "default" : "muted"}
+            lines={1}
+          >
+            {title}
+          </Text>
+          <Text variant="caption" tone={look.needsAttention ? "warning" : "muted"} lines={1}>
+            {detail}
+          </Text>
+        </Stack>
+      </Tappable>
+      {isSelected === null ? (
+        <>
+          <Switch
+            label={`Show ${title}`}
+            value={!look.isHidden}
+            onChange={(isOn) => actions?.setHidden(id, !isOn)}
+          />
+          <IconButton
+            icon="ellipsis-vertical"
+            label={`More for ${title}`}
+            onPress={() => actions?.openMenu(id)}
+          />
+        </>
+      ) : (
+        <Checkbox hideLabel label={`Select ${title}`} checked={isSelected} onChange={toggle} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+  handle: {
+    width: TOUCH_PT,
+    alignSelf: "stretch",
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.card,
+    outlineOffset: -space.xs,
+    ...Platform.select({ web: { cursor: "grab", touchAction: "none" } as unknown as ViewStyle }),
+  },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    alignSelf: "stretch",
+    gap: space.md,
+    paddingEnd: space.sm,
+    borderRadius: radius.small,
+  },
+}));

@@ -1,0 +1,50 @@
+import type { Page } from "@fingerpost/rules/page";
+import { hasRight } from "@fingerpost/rules/rights";
+import { initialOf } from "@fingerpost/rules/text";
+import { shortUrl } from "@fingerpost/rules/urls";
+import { Avatar, Group, Icon, IconButton, ListRow, Row, Text } from "@fingerpost/ui";
+import type { ReactNode } from "react";
+
+import { useServices } from "../../lib/services";
+import { useUser } from "../../lib/session";
+import { useSharing } from "../share/use-sharing";
+
+function LiveLink({ page }: { page: Page }): ReactNode {
+  const { copy, open } = useSharing(page, { current: null });
+  return (
+    <Row paddingX="xs">
+      <Row grow gap="sm" paddingX="md">
+        <Icon name="globe" size="sm" tone="success" />
+        <Text variant="caption" tone="muted" lines={1} selectable>
+          {shortUrl(page.url)}
+        </Text>
+      </Row>
+      <IconButton icon="copy" label="Copy link" onPress={copy} />
+      <IconButton icon="external-link" label="Open page" onPress={open} />
+    </Row>
+  );
+}
+
+export function ProfileCard({ page, onEdit }: { page: Page; onEdit(): void }): ReactNode {
+  const { apiUrl } = useServices();
+  const mayShare = hasRight(page, useUser().id, "manage");
+  return (
+    <Group>
+      <ListRow
+        label={`Edit profile: ${page.title}`}
+        title={page.title}
+        subtitle={page.bio.replace(/\s+/g, " ") || "Add a bio"}
+        leading={
+          <Avatar
+            uri={page.avatarUrl && apiUrl + page.avatarUrl}
+            initial={initialOf(page.title)}
+            seed={page.id}
+          />
+        }
+        trailing={<Icon name="pencil" tone="muted" />}
+        onPress={onEdit}
+      />
+      {page.status === "published" && mayShare && <LiveLink page={page} />}
+    </Group>
+  );
+}
