@@ -9,7 +9,7 @@ export function OverlayHost({ sheetId }: { sheetId?: string }): ReactNode {
   if (!isOnTop) return null;
   return (
     <>
-      <ToastHost />
+      <ToastHost position={sheetId ? "top" : "bottom"} />
       <ConfirmDialog />
     </>
   );

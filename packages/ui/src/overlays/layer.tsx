@@ -1,12 +1,11 @@
-import { useEffect, useLayoutEffect, useState, type ReactNode } from "react";
+import { createContext, use, useEffect, useState, type ReactNode } from "react";
 import { Modal, Platform, View, type StyleProp, type ViewStyle } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { makeStyles } from "../theme/theme";
+import { useTurn } from "./use-turn";
 
-// iOS drops a modal that is presented while another is still being dismissed.
-const MUST_TAKE_TURNS = Platform.OS === "ios";
-const DISMISSAL_MS = 400;
-let lastClosedAt = -Infinity;
+/** Tells the layer underneath that it is covered, so that screen readers leave it alone. */
+const CoverBelow = createContext<((covered: boolean) => void) | null>(null);
 
 type LayerProps = {
   label: string;
@@ -20,6 +19,14 @@ type LayerProps = {
 export function Layer({ label, onRequestClose, style, children }: LayerProps): ReactNode {
   const styles = useStyles();
   const visible = useTurn();
+  const [covered, setCovered] = useState(false);
+  const coverBelow = use(CoverBelow);
+
+  useEffect(() => {
+    coverBelow?.(true);
+    return () => coverBelow?.(false);
+  }, [coverBelow]);
+
   return (
     <Modal
       transparent
@@ -29,6 +36,7 @@ export function Layer({ label, onRequestClose, style, children }: LayerProps): R
       animationType={Platform.OS === "web" ? "none" : "fade"}
       visible={visible}
       aria-label={label}
+      aria-hidden={Platform.OS === "web" && covered}
       onRequestClose={onRequestClose}
     >
       <GestureHandlerRootView>
@@ -43,28 +51,11 @@ export function Layer({ label, onRequestClose, style, children }: LayerProps): R
             }}
             style={styles.outside}
           />
-          {children}
+          <CoverBelow value={setCovered}>{children}</CoverBelow>
         </View>
       </GestureHandlerRootView>
     </Modal>
   );
-}
-
-function useTurn(): boolean {
-  const [hasTurn, setHasTurn] = useState(!MUST_TAKE_TURNS);
-  useLayoutEffect(
-    () => () => {
-      lastClosedAt = performance.now();
-    },
-    [],
-  );
-  useEffect(() => {
-    if (!MUST_TAKE_TURNS) return undefined;
-    const waitMs = Math.max(0, lastClosedAt + DISMISSAL_MS - performance.now());
-    const timer = setTimeout(() => setHasTurn(true), Math.min(waitMs, DISMISSAL_MS));
-    return () => clearTimeout(timer);
-  }, []);
-  return hasTurn;
 }
 
 const useStyles = makeStyles(({ colors }) => ({

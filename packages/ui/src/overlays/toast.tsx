@@ -17,10 +17,14 @@ const CLEAR_OF_FOOTER_PT = 140;
 type Notice = { message: string; tone?: "success" | "danger"; action?: Action };
 
 // Kept outside the host, so that a toast outlives the sheet in which it appeared.
-const useToast = create<{ notice: Notice | null }>(() => ({ notice: null }));
+const useToast = create<{ notice: Notice | null; endsAt: number }>(() => ({
+  notice: null,
+  endsAt: 0,
+}));
 
 export function toast(message: string, options: Omit<Notice, "message"> = {}): void {
-  useToast.setState({ notice: { message, ...options } });
+  const endsAt = Date.now() + SHOWN_MS[options.action ? "withAction" : "plain"];
+  useToast.setState({ notice: { message, ...options }, endsAt });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -28,23 +32,28 @@ const config: ToastConfig = {
   notice: ({ isVisible, props }) => isVisible && <ToastCard {...(props as Notice)} />,
 };
 
-export function ToastHost(): ReactNode {
+export function ToastHost({ position }: { position: "top" | "bottom" }): ReactNode {
   const insets = useSafeAreaInsets();
-  const { notice } = useToast();
+  const { notice, endsAt } = useToast();
 
   useEffect(() => {
     if (!notice) return;
     Toast.show({
       type: "notice",
       props: notice,
-      visibilityTime: SHOWN_MS[notice.action ? "withAction" : "plain"],
+      visibilityTime: endsAt - Date.now(),
       onHide: () => useToast.setState({ notice: null }),
     });
-  }, [notice]);
+  }, [notice, endsAt]);
 
   return (
     <ThemeContext value={oppositeOf(useTheme())}>
-      <Toast config={config} position="bottom" bottomOffset={insets.bottom + CLEAR_OF_FOOTER_PT} />
+      <Toast
+        config={config}
+        position={position}
+        topOffset={insets.top + space.sm}
+        bottomOffset={insets.bottom + CLEAR_OF_FOOTER_PT}
+      />
     </ThemeContext>
   );
 }
