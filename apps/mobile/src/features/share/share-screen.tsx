@@ -70,7 +70,7 @@ function WaysToShare({ page }: { page: Page }): ReactNode {
       <Card gap="lg">
         <QrCode ref={code} url={page.url} />
         <Text variant="caption" tone="muted" align="center">
-          For a counter, a flyer or a slide. Any phone's camera opens it.
+          For a counter, a flyer or a slide.
         </Text>
         <Button
           variant="secondary"
