@@ -79,5 +79,7 @@ export function stylesheetFor(design: Design, styles: StyleName[]): string {
     backgroundCss(design.background),
     ...[...new Set(styles)].map((name) => STYLES[name]),
     STYLES[`themes/${design.theme}`],
+    // A theme's pattern suits its own colour, and could cost text its contrast on another.
+    design.background.value && "body{background:none}",
   ].join("");
 }

@@ -138,6 +138,7 @@ textarea {
 
   & label {
     position: relative;
+    flex: auto;
     min-width: 64px;
     text-align: center;
   }

@@ -20,11 +20,11 @@
   border: 2px solid #111;
   background: #fff;
   color: #111;
-  box-shadow: 4px 4px #111;
+  box-shadow: 4px 4px var(--page-text);
 }
 
 .socials a {
-  box-shadow: 2px 2px #111;
+  box-shadow: 2px 2px var(--page-text);
 }
 
 .heading {

@@ -80,7 +80,9 @@ function inksOn(grounds: Grounds, theme: Theme): Inks {
   };
 }
 
-function washOver([main, ...others]: Grounds, color: string, opacity: number): [string, Grounds] {
+function washOver([main, ...others]: Grounds, color: string, wash: number): [string, Grounds] {
+  // As it will be painted: an opacity is written in one byte.
+  const opacity = Math.round(wash * 255) / 255;
   const washed = (ground: string): string => mix(ground, color, opacity);
   return [withOpacity(color, opacity), [washed(main), ...others.map(washed)]];
 }

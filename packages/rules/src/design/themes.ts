@@ -123,7 +123,7 @@ const themes = {
     page: "#0c0712",
     ink: { dark: "#22092e", light: "#fdf2ff" },
     card: { wash: 0.03 },
-    accent: "#ff5ed2",
+    accent: "#ff7ad9",
     corners: [30, 30, 30, 30],
     edge: "glow",
   },
