@@ -1,5 +1,5 @@
 import formBody from "@fastify/formbody";
-import { IDENTITY_PROVIDERS, PROVIDER_NAMES } from "@fingerpost/rules/accounts";
+import { APPLE_RETURN_PATHS, IDENTITY_PROVIDERS, PROVIDER_NAMES } from "@fingerpost/rules/accounts";
 import type { FastifyInstance } from "fastify";
 
 import type { IdentityIssuer } from "./identity-issuer";
@@ -34,11 +34,13 @@ export function addIdentityPages(app: FastifyInstance, issuer: IdentityIssuer): 
       const { client_id: aud, redirect_uri: back, nonce, state } = query;
       const hd = email.split("@")[1];
       const token = await issuer.sign(provider, { aud, nonce, email, hd, sub: email });
-      if (provider === "apple") {
-        return sendPage(reply, title, postedForm(back, { state, id_token: token, code: email }));
-      }
-      const answer = new URLSearchParams({ state, [query.response_type]: token });
-      return reply.redirect(`${back}#${answer}`, 303);
+      const answer: Record<string, string> =
+        provider === "apple"
+          ? { state, id_token: token, code: email }
+          : { state, [query.response_type]: token };
+      if (back.endsWith(APPLE_RETURN_PATHS.web))
+        return sendPage(reply, title, postedForm(back, answer));
+      return reply.redirect(`${back}#${new URLSearchParams(answer)}`, 303);
     });
   }
   // On phones Google answers with a code. Here the code is the token itself.

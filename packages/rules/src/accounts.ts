@@ -73,3 +73,4 @@ export const invitationSchema = z.object({
   email: emailSchema,
   role: z.enum(ROLES, "The role is owner or editor"),
 });
+export type Invitation = z.output<typeof invitationSchema>;

@@ -33,7 +33,7 @@ export const accountsModule: Module = {
       setTwoStep(context, caller.userId, body.twoStepEnabled),
     );
     on("deleteAccount", ({ caller }) => deleteAccount(context, caller));
-    on("getSecurity", ({ caller }) => loadSecurity(context, caller.userId));
+    on("getSecurity", ({ caller }) => loadSecurity(context, caller));
     on("changePassword", async ({ caller, body }) =>
       replacePassword(context, caller, await hashInTurn(body.password)),
     );

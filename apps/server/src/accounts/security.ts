@@ -1,6 +1,7 @@
 import { ApiError } from "@fingerpost/contract/errors";
 import type { Challenge, CodeAnswer, Security, User } from "@fingerpost/contract/routes/accounts";
 import { challenges, logins, users } from "@fingerpost/database/schema/accounts";
+import { MINUTE_MS } from "@fingerpost/rules/time";
 import { and, eq } from "drizzle-orm";
 
 import type { Context } from "../context";
@@ -8,7 +9,13 @@ import type { Caller } from "./authenticate";
 import { confirmsPhone, openChallenge, redeemCode } from "./challenges";
 import { loadUser, loadUserRow } from "./users";
 
-export async function loadSecurity({ db, services }: Context, userId: string): Promise<Security> {
+/** Leaves a few of the guard's ten minutes for filling in a form. */
+const LATELY_MS = 7 * MINUTE_MS;
+
+export async function loadSecurity(
+  { db, services, now }: Context,
+  { userId, signedInAt }: Caller,
+): Promise<Security> {
   const { phone } = await loadUserRow(db, userId);
   const ways = await db
     .selectDistinct({ providerId: logins.providerId })
@@ -19,6 +26,7 @@ export async function loadSecurity({ db, services }: Context, userId: string): P
     waysIn: ways.map(({ providerId }) => (providerId === "credential" ? "email" : providerId)),
     canText: Boolean(services.sms),
     phone,
+    signedInLately: now().getTime() - signedInAt.getTime() < LATELY_MS,
   };
 }
 

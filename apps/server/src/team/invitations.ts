@@ -4,7 +4,7 @@ import { users } from "@fingerpost/database/schema/accounts";
 import { pages } from "@fingerpost/database/schema/pages";
 import { memberships } from "@fingerpost/database/schema/team";
 import type { Mail } from "@fingerpost/providers/mail/mailer";
-import type { Role } from "@fingerpost/rules/rights";
+import type { Invitation } from "@fingerpost/rules/accounts";
 import { DAY_MS, HOUR_MS } from "@fingerpost/rules/time";
 import { and, eq } from "drizzle-orm";
 
@@ -57,7 +57,7 @@ function alreadyOnTeam(): ApiError {
 export async function invite(
   context: Context,
   { caller, member }: Sender,
-  { email, role }: { email: string; role: Role },
+  { email, role }: Invitation,
 ): Promise<Membership> {
   const { pageId } = member;
   if (email === member.ownerEmail) throw alreadyOnTeam();

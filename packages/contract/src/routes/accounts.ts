@@ -31,7 +31,7 @@ export type User = z.output<typeof userSchema>;
 const signedInSchema = z.object({ token: z.string(), user: userSchema });
 export type SignedIn = z.output<typeof signedInSchema>;
 
-const challengeSchema = z.object({
+export const challengeSchema = z.object({
   challenge: idSchema,
   /** The e-mail address, or the last digits of the phone number, that the code went to. */
   sentTo: z.string(),
@@ -64,6 +64,8 @@ const securitySchema = z.object({
   /** Whether this server can send text messages. */
   canText: z.boolean(),
   phone: z.string().nullable(),
+  /** Whether there is still time to start and finish a change that needs a recent sign-in. */
+  signedInLately: z.boolean(),
 });
 export type Security = z.output<typeof securitySchema>;
 
