@@ -7,6 +7,8 @@ import type { AppServices } from "@fingerpost/mobile/src/lib/services";
 import { App } from "@fingerpost/mobile/src/root";
 import { registerRootComponent } from "expo";
 
+import { standInIdentity } from "./identity";
+
 declare global {
   var FINGERPOST_API_URL: string | undefined;
 }
@@ -17,6 +19,7 @@ const apiUrl = globalThis.FINGERPOST_API_URL ?? process.env.EXPO_PUBLIC_API_URL 
 const services: AppServices = {
   apiUrl,
   createTransport: httpTransport,
+  identity: standInIdentity(apiUrl),
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -1,11 +1,13 @@
 import type { httpTransport } from "@fingerpost/contract/http";
 import { createContext } from "react";
+import type { IdentityService } from "../features/auth/identity/service";
 import { useProvided } from "./provided";
 
 /** What the entry point hands to the app. */
 export type AppServices = {
   apiUrl: string;
   createTransport: typeof httpTransport;
+  identity?: IdentityService;
 };
 
 export const ServicesContext = createContext<AppServices | null>(null);

@@ -5,6 +5,7 @@ import { useAccountRefresh } from "../../lib/account-query";
 import { EditSyncProvider } from "../../lib/edits/provider";
 import { UserContext, useSession } from "../../lib/session";
 import { StoredQueries } from "../../lib/stored-queries";
+import { UnlockGate } from "../auth/unlock-gate";
 import { OfflineNotice } from "./offline-notice";
 import { ScreenStack } from "./screen-stack";
 import { setWantedAddress } from "./wanted-address";
@@ -32,7 +33,9 @@ export function SignedInLayout(): ReactNode {
   return (
     <UserContext value={session.user}>
       <StoredQueries key={session.user.id} userId={session.user.id}>
-        <AccountScreens />
+        <UnlockGate>
+          <AccountScreens />
+        </UnlockGate>
       </StoredQueries>
     </UserContext>
   );
