@@ -1,0 +1,12 @@
+import type { Ref } from "react";
+
+export interface FrameHandle {
+  postMessage(text: string): void;
+}
+
+export interface FrameProps {
+  ref: Ref<FrameHandle>;
+  onMessage(text: string): void;
+}
+
+export const FRAME_TITLE = "Page preview";

@@ -1,0 +1,33 @@
+import type { TapTarget } from "@fingerpost/renderer/preview/messages";
+import type { Page } from "@fingerpost/rules/page";
+import { Stack, Text, useIsWide } from "@fingerpost/ui";
+import type { ReactNode } from "react";
+
+import { Device } from "./device";
+import { LivePage } from "./live-page";
+import type { PreviewView } from "./use-preview-view";
+
+interface Props {
+  page: Page;
+  view: PreviewView;
+  /** Goes to the Editor's address for the form of what was tapped. */
+  go(address: string): void;
+}
+
+export function PreviewStage({ page, view, go }: Props): ReactNode {
+  const isWide = useIsWide();
+  const openForm = (target: TapTarget): void =>
+    go(`/pages/${page.id}?block=${target.kind === "block" ? target.id : "profile"}`);
+  return (
+    <Stack grow gap="sm">
+      {view.layer === "stats" && (
+        <Text role="status" variant="caption" tone="muted" align="center">
+          {view.statsCaption}
+        </Text>
+      )}
+      <Device kind={view.width === "phone" && !isWide ? "own" : view.width} url={page.url}>
+        <LivePage page={page} asOf={view.asOf} labels={view.labels} onTap={openForm} />
+      </Device>
+    </Stack>
+  );
+}
