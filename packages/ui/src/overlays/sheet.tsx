@@ -16,7 +16,7 @@ type SheetProps = {
   title: string;
   /** The sheet stays until `open` turns false. */
   onRequestClose: () => void;
-  /** Asks before requesting to close. */
+  /** Asks before closing or going back. */
   unsaved?: boolean;
   onBack?: () => void;
   footer?: ReactNode;
@@ -55,9 +55,9 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const sparesPreview = use(BesidePreview) || !!besidePreview;
-  const close = unsaved
-    ? () => void confirm(DISCARD).then((agreed) => agreed && onRequestClose())
-    : onRequestClose;
+  const guarded = (leave: () => void): (() => void) =>
+    unsaved ? () => void confirm(DISCARD).then((agreed) => agreed && leave()) : leave;
+  const close = guarded(onRequestClose);
   const { translateY, dragHandlers } = useSheetMotion(close, isWide);
 
   return (
@@ -81,7 +81,12 @@ function OpenSheet({
             {!isWide && <View style={styles.grabber} />}
             <View style={[styles.header, onBack && styles.withBack]}>
               {onBack && (
-                <IconButton icon="chevron-left" label="Back" tone="accent" onPress={onBack} />
+                <IconButton
+                  icon="chevron-left"
+                  label="Back"
+                  tone="accent"
+                  onPress={guarded(onBack)}
+                />
               )}
               <Text grow variant="heading" heading={2} lines={2}>
                 {title}

@@ -6,7 +6,9 @@ import { type ReactNode, useState } from "react";
 
 import { usePage } from "../../lib/edits/use-page";
 import { usePageId } from "../../lib/page-id";
+import { renderBesidePreview } from "./beside-preview";
 import { renderTabBar } from "./tab-bar";
+import { renderTabScene } from "./tab-scene";
 
 export function PageFrame(): ReactNode {
   const isWide = useIsWide();
@@ -14,6 +16,8 @@ export function PageFrame(): ReactNode {
   return (
     <AboveTabBar value={!isWide}>
       <Tabs
+        layout={renderBesidePreview}
+        screenLayout={renderTabScene}
         tabBar={renderTabBar}
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? "left" : "bottom" }}
       />

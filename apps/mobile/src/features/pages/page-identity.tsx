@@ -3,9 +3,9 @@ import { initialOf } from "@fingerpost/rules/text";
 import { Avatar, Pill, Row, Stack, Text, type Tone } from "@fingerpost/ui";
 import type { ReactNode } from "react";
 
-import { useServices } from "../../lib/services";
+import { usePictureUri } from "../media/use-picture-uri";
 
-const STATUSES: Record<Page["status"], { label: string; tone: Tone }> = {
+export const STATUSES: Record<Page["status"], { label: string; tone: Tone }> = {
   draft: { label: "Draft", tone: "neutral" },
   published: { label: "Published", tone: "success" },
   unpublished: { label: "Unpublished", tone: "warning" },
@@ -13,14 +13,10 @@ const STATUSES: Record<Page["status"], { label: string; tone: Tone }> = {
 
 /** A page's photo, title, slug and status on one line. */
 export function PageIdentity({ page }: { page: Omit<Page, "blocks"> }): ReactNode {
-  const { apiUrl } = useServices();
+  const uri = usePictureUri(page.avatarUrl);
   return (
     <Row gap="md">
-      <Avatar
-        uri={page.avatarUrl && apiUrl + page.avatarUrl}
-        initial={initialOf(page.title)}
-        seed={page.id}
-      />
+      <Avatar uri={uri} initial={initialOf(page.title)} seed={page.id} />
       <Stack grow>
         <Text variant="label" lines={1}>
           {page.title}

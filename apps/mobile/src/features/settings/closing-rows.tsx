@@ -6,14 +6,15 @@ import type { ReactNode } from "react";
 
 import { useOnline } from "../../lib/online";
 import { useUser } from "../../lib/session";
-import { useDeletePage, useUnpublish } from "./mutations";
+import { usePartWith, useUnpublish } from "./mutations";
 
 /** Unpublishing, deleting and leaving, each for those who may. */
 export function ClosingRows({ page }: { page: Page }): ReactNode {
   const userId = useUser().id;
   const online = useOnline();
   const unpublish = useUnpublish(page.id);
-  const remove = useDeletePage(page.id);
+  const remove = usePartWith(page.id, "deletePage");
+  const leave = usePartWith(page.id, "leavePage");
 
   return (
     <Group footer={online ? undefined : "Connect to change these settings."}>
@@ -27,7 +28,7 @@ export function ClosingRows({ page }: { page: Page }): ReactNode {
           mutation={unpublish}
         />
       )}
-      {hasRight(page, userId, "own") && (
+      {hasRight(page, userId, "own") ? (
         <AskingRow
           danger
           icon="trash-2"
@@ -35,6 +36,15 @@ export function ClosingRows({ page }: { page: Page }): ReactNode {
           question={`Delete “${page.title}”?`}
           consequence={`Its blocks, pictures, stats and contacts go for good. The slug /${page.slug} stays yours for ${SLUG_HOLD_DAYS} days; then anyone can take it.`}
           mutation={remove}
+        />
+      ) : (
+        <AskingRow
+          danger
+          icon="log-out"
+          title="Leave page"
+          question={`Leave “${page.title}”?`}
+          consequence="You will need a new invitation to work on it again."
+          mutation={leave}
         />
       )}
     </Group>

@@ -33,7 +33,7 @@ export function LinkRows({ page }: { page: Page }): ReactNode {
         <ListRow
           icon="qr-code"
           title="Share"
-          subtitle="Copy the address, or save its QR code"
+          subtitle="The address and its QR code"
           onPress={() => router.push(`/pages/${page.id}/share`)}
         />
         <ListRow

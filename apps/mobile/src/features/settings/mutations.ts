@@ -31,16 +31,22 @@ export function useUnpublish(id: string): UseMutationResult<Page, Error, void> {
   });
 }
 
-export function useDeletePage(id: string): UseMutationResult<void, Error, void> {
+const PARTED = { deletePage: "Page deleted", leavePage: "You left the page" };
+
+/** Deletes or leaves a page, and clears it from the device. */
+export function usePartWith(
+  id: string,
+  call: keyof typeof PARTED,
+): UseMutationResult<void, Error, void> {
   const api = useApi();
   const sync = usePageSync(id);
   const dropFromPages = useDropFromPages();
   return useMutation({
-    mutationFn: () => api.deletePage({ params: { id } }),
+    mutationFn: () => api[call]({ params: { id } }),
     onSuccess: () => {
       dropFromPages(id);
       router.dismissTo("/");
-      toast("Page deleted");
+      toast(PARTED[call]);
       return sync.forget();
     },
   });

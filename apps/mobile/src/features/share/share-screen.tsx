@@ -13,7 +13,7 @@ import { withoutScheme } from "../pages/short-link";
 import { NotLiveNotice } from "./not-live-notice";
 import { QrCode } from "./qr-code";
 import { hasShareSheet } from "./share-sheet";
-import { useSharing } from "./use-sharing";
+import { useLinkSharing, useSaveCode } from "./use-sharing";
 
 export function ShareScreen(): ReactNode {
   const pageId = usePageId();
@@ -46,7 +46,8 @@ export function ShareScreen(): ReactNode {
 
 function WaysToShare({ page }: { page: Page }): ReactNode {
   const code = useRef<View>(null);
-  const sharing = useSharing(page, code);
+  const sharing = useLinkSharing(page);
+  const save = useSaveCode(page, code);
   return (
     <>
       {page.status !== "published" && <NotLiveNotice pageId={page.id} />}
@@ -76,8 +77,8 @@ function WaysToShare({ page }: { page: Page }): ReactNode {
           variant="secondary"
           icon="download"
           label="Save image"
-          loading={sharing.isSaving}
-          onPress={sharing.saveCode}
+          loading={save.isPending}
+          onPress={save.mutate}
         />
       </Card>
     </>

@@ -1,6 +1,6 @@
 import type { Page } from "@fingerpost/rules/page";
 import { haptics, toast } from "@fingerpost/ui";
-import { useMutation } from "@tanstack/react-query";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { setStringAsync } from "expo-clipboard";
 import type { RefObject } from "react";
 import type { View } from "react-native";
@@ -13,15 +13,9 @@ import { capturePng } from "./capture-png";
 import { openLink } from "./open-link";
 import { shareLink } from "./share-sheet";
 
-type Sharing = Record<"copy" | "open" | "send" | "saveCode", () => void> & { isSaving: boolean };
-
-/** The ways to hand out a page's link. Each one that succeeds ticks the checklist's step. */
-export function useSharing(page: Page, code: RefObject<View | null>): Sharing {
+/** The ways to hand out a page's link. Copying or sending it ticks the checklist's step. */
+export function useLinkSharing(page: Page): Record<"copy" | "open" | "send", () => void> {
   const markShared = useMarkShared(page);
-  const save = useMutation({
-    mutationFn: async () => sharePng(`${page.slug}-qr.png`, await capturePng(code)),
-    onSuccess: markShared,
-  });
 
   async function copy(): Promise<void> {
     if (!(await setStringAsync(page.url))) {
@@ -40,9 +34,17 @@ export function useSharing(page: Page, code: RefObject<View | null>): Sharing {
     copy: () => void copy().catch(showError),
     open: () => void openLink(page.url).catch(showError),
     send: () => void send().catch(showError),
-    saveCode: save.mutate,
-    isSaving: save.isPending,
   };
+}
+
+export function useSaveCode(
+  page: Page,
+  code: RefObject<View | null>,
+): UseMutationResult<void, Error, void> {
+  return useMutation({
+    mutationFn: async () => sharePng(`${page.slug}-qr.png`, await capturePng(code)),
+    onSuccess: useMarkShared(page),
+  });
 }
 
 function useMarkShared({ id, checklist }: Page): () => void {
@@ -59,3 +61,6 @@ function useMarkShared({ id, checklist }: Page): () => void {
     if (!checklist.shared) mutate();
   };
 }
+
+export const useSharing: (page: Page, code?: unknown) => ReturnType<typeof useLinkSharing> =
+  useLinkSharing;
