@@ -95,6 +95,23 @@ CREATE TABLE "webhooks" (
 	"active" boolean NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "picture_files" (
+	"picture_id" uuid NOT NULL,
+	"width" integer NOT NULL,
+	"content" "bytea" NOT NULL,
+	CONSTRAINT "picture_files_picture_id_width_pk" PRIMARY KEY("picture_id","width")
+);
+--> statement-breakpoint
+CREATE TABLE "pictures" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"page_id" uuid,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"stored_bytes" integer NOT NULL,
+	"wanted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"page_id" uuid NOT NULL,
@@ -164,6 +181,9 @@ ALTER TABLE "submissions" ADD CONSTRAINT "submissions_page_id_pages_id_fk" FOREI
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_block_id_blocks_id_fk" FOREIGN KEY ("block_id") REFERENCES "public"."blocks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "submissions" ADD CONSTRAINT "submissions_form_version_id_form_versions_id_fk" FOREIGN KEY ("form_version_id") REFERENCES "public"."form_versions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "picture_files" ADD CONSTRAINT "picture_files_picture_id_pictures_id_fk" FOREIGN KEY ("picture_id") REFERENCES "public"."pictures"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pictures" ADD CONSTRAINT "pictures_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pictures" ADD CONSTRAINT "pictures_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pages" ADD CONSTRAINT "pages_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "slug_holds" ADD CONSTRAINT "slug_holds_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -178,6 +198,8 @@ CREATE INDEX "form_versions_block_id_index" ON "form_versions" USING btree ("blo
 CREATE INDEX "submissions_page_id_created_at_id_index" ON "submissions" USING btree ("page_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "submissions_block_id_created_at_id_index" ON "submissions" USING btree ("block_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "submissions_form_version_id_index" ON "submissions" USING btree ("form_version_id");--> statement-breakpoint
+CREATE INDEX "pictures_owner_id_index" ON "pictures" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "pictures_page_id_index" ON "pictures" USING btree ("page_id");--> statement-breakpoint
 CREATE INDEX "blocks_page_id_index" ON "blocks" USING btree ("page_id");--> statement-breakpoint
 CREATE INDEX "pages_owner_id_index" ON "pages" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "slug_holds_owner_id_index" ON "slug_holds" USING btree ("owner_id");--> statement-breakpoint

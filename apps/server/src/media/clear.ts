@@ -1,0 +1,57 @@
+import type { Queries } from "@fingerpost/database/connection";
+import { DAY_MS } from "@fingerpost/rules/time";
+import { type SQL, sql } from "drizzle-orm";
+
+import type { Job } from "../jobs/job";
+
+/** Time for a form to be saved, or for a change of picture to be undone. */
+const KEPT_UNUSED_MS = 7 * DAY_MS;
+
+/**
+ * The id of each picture that the chosen pages use, with that page's owner. It reads every part of
+ * every block, deleted ones too, so a new kind of block needs nothing here and Undo loses nothing.
+ */
+function usedBy(chosen: SQL): SQL {
+  return sql`
+    select (regexp_matches(content, '/media/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})', 'g'))[1]::uuid as id,
+      owner_id
+    from (
+      select concat(avatar_url, background) as content, owner_id from pages where ${chosen}
+      union all
+      select config::text, owner_id from blocks join pages on pages.id = page_id where ${chosen}
+    ) as contents`;
+}
+
+/**
+ * Removes the pictures of a page that is about to be deleted, but for those on another page that
+ * its owner works on. A picture that the page only borrowed from another account stays.
+ */
+export async function releasePicturesOf(transaction: Queries, pageId: string): Promise<void> {
+  const owner = sql`(select owner_id from pages where id = ${pageId})`;
+  const otherPages = sql`pages.id <> ${pageId} and pages.id in (
+    select id from pages where owner_id = ${owner}
+    union select page_id from memberships where user_id = ${owner})`;
+  await transaction.execute(sql`
+    delete from pictures
+    where owner_id = ${owner}
+      and (page_id = ${pageId} or id in (select id from (${usedBy(sql`pages.id = ${pageId}`)}) as here))
+      and id not in (select id from (${usedBy(otherPages)}) as elsewhere)`);
+}
+
+export const clearUnusedPictures: Job = {
+  name: "clear-unused-pictures",
+  schedule: "41 3 * * *",
+  async run(context) {
+    const now = context.now();
+    // A picture whose uploader has gone passes to the account that uses it.
+    await context.db.execute(sql`
+      update pictures
+      set wanted_at = ${now}, owner_id = coalesce(pictures.owner_id, used.owner_id)
+      from (${usedBy(sql`true`)}) as used
+      where pictures.id = used.id`);
+    await context.db.execute(sql`
+      delete from pictures
+      where wanted_at < ${new Date(now.getTime() - KEPT_UNUSED_MS)}
+        or (owner_id is null and wanted_at < ${now})`);
+  },
+};
