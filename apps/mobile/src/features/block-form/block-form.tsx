@@ -5,6 +5,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { type FieldValues, useForm } from "react-hook-form";
 
+import { BlockDraft } from "./block-draft";
 import { kindOf } from "./block-kinds";
 import { FormSheet } from "./form-sheet";
 import { type Schedule, ScheduleFields, scheduleOf, useScheduleForm } from "./schedule-fields";
@@ -25,7 +26,7 @@ interface Props {
   onPasteList?: (text: string) => void;
 }
 
-export function BlockForm({ page, type, values, block, ...on }: Props): ReactNode {
+export function BlockForm({ page, type, values, block, index, ...on }: Props): ReactNode {
   const { name, schema, Fields } = kindOf(type);
   // The schema's output is read on saving, so the form holds typed values throughout.
   const resolver = zodResolver(schema, undefined, { raw: true });
@@ -47,6 +48,7 @@ export function BlockForm({ page, type, values, block, ...on }: Props): ReactNod
       title={`${block ? "Edit" : "New"} ${name.toLowerCase()}`}
       isDirty={states.map(({ isDirty }) => isDirty).includes(true)}
       problem={faults.length > 0 ? "Check the fields marked above." : undefined}
+      preview={<BlockDraft form={form} page={page} type={type} block={block} index={index} />}
       onSave={() => void save()}
       onClose={on.onClose}
       onBack={on.onBack}

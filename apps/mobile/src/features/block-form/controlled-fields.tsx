@@ -2,6 +2,8 @@ import { DateTimeField, Row, Select, Stack, Switch, Text, TextField } from "@fin
 import { type ComponentProps, createContext, type ReactNode, use } from "react";
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 
+import { PictureField } from "../media/picture-field";
+
 /** Saves the form that a field is in. */
 export const SubmitContext = createContext<(() => void) | undefined>(undefined);
 
@@ -91,4 +93,14 @@ export function FormDateTime<Values extends FieldValues>({
       onChange={(time) => field.onChange(time && new Date(time).toISOString())}
     />
   );
+}
+
+export function FormPicture<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Controlled<Values, ComponentProps<typeof PictureField>>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const error = fieldState.error?.message;
+  return <PictureField {...props} value={field.value} onChange={field.onChange} error={error} />;
 }

@@ -9,6 +9,7 @@ interface Props {
   saveLabel?: string;
   /** Shown above Save, since the field at fault may be scrolled out of sight. */
   problem?: string;
+  preview?: ReactNode;
   onSave(): void;
   onClose(): void;
   onBack?: () => void;
@@ -21,6 +22,7 @@ export function FormSheet({
   isDirty,
   saveLabel = "Save",
   problem,
+  preview,
   onSave,
   onClose,
   onBack,
@@ -45,6 +47,7 @@ export function FormSheet({
         </>
       }
     >
+      {preview}
       <SubmitContext value={onSave}>{children}</SubmitContext>
     </Sheet>
   );

@@ -1,11 +1,13 @@
 import { type Page, type PageChanges, pageFieldsSchema } from "@fingerpost/rules/page";
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 
-import { FormText } from "./controlled-fields";
+import { DraftPreview } from "../preview/draft-preview";
+import { useProfileDraft } from "../preview/drafts";
+import { FormPicture, FormText } from "./controlled-fields";
 import { FormSheet } from "./form-sheet";
-import { changedKeys } from "./form-values";
+import { changedKeys, passingValues } from "./form-values";
 
 const profileSchema = pageFieldsSchema.pick({ title: true, bio: true, avatarUrl: true });
 
@@ -19,14 +21,20 @@ export function ProfileForm({ page, onSave, onClose }: Props): ReactNode {
   const [opened] = useState({ title: page.title, bio: page.bio, avatarUrl: page.avatarUrl });
   const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: opened });
   const save = form.handleSubmit((profile) => onSave(changedKeys(opened, profile)));
+  useProfileDraft(
+    page.id,
+    passingValues(profileSchema, useWatch({ control: form.control }), opened),
+  );
 
   return (
     <FormSheet
       title="Edit profile"
       isDirty={form.formState.isDirty}
+      preview={<DraftPreview pageId={page.id} />}
       onSave={() => void save()}
       onClose={onClose}
     >
+      <FormPicture control={form.control} name="avatarUrl" label="Photo" shape="round" />
       <FormText control={form.control} name="title" label="Title" />
       <FormText control={form.control} name="bio" label="Bio" multiline />
     </FormSheet>

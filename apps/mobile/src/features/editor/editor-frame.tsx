@@ -8,8 +8,10 @@ import { usePageSync, useSyncStatus } from "../../lib/edits/use-page";
 import { useOnline } from "../../lib/online";
 import { useUser } from "../../lib/session";
 
+import { STATUSES } from "../pages/page-identity";
 import { SavingSpinner, SyncBanners } from "./sync-notices";
 import type { Editor } from "./use-editor";
+import { useIsCramped } from "./use-is-cramped";
 import { usePublish } from "./use-publish";
 import { describeSync } from "./wording";
 
@@ -70,12 +72,13 @@ interface Props {
 /** The header and its notices. They follow the queue without drawing the list again. */
 export function EditorFrame({ page, editor, banner, footer, children }: Props): ReactNode {
   const status = useSyncStatus(page.id);
+  const isBrief = useIsCramped();
   const mayManage = hasRight(page, useUser().id, "manage");
   return (
     <Screen
       scroll={false}
       title={page.title}
-      subtitle={`${page.status.replace(/^./, (first) => first.toUpperCase())} · ${describeSync(status)}`}
+      subtitle={`${STATUSES[page.status].label} · ${describeSync(status, { isBrief })}`}
       onBack={goToPages}
       actions={
         <>

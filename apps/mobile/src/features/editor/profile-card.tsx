@@ -5,12 +5,12 @@ import { shortUrl } from "@fingerpost/rules/urls";
 import { Avatar, Group, Icon, IconButton, ListRow, Row, Text } from "@fingerpost/ui";
 import type { ReactNode } from "react";
 
-import { useServices } from "../../lib/services";
 import { useUser } from "../../lib/session";
-import { useSharing } from "../share/use-sharing";
+import { usePictureUri } from "../media/use-picture-uri";
+import { useLinkSharing } from "../share/use-sharing";
 
 function LiveLink({ page }: { page: Page }): ReactNode {
-  const { copy, open } = useSharing(page, { current: null });
+  const { copy, open } = useLinkSharing(page);
   return (
     <Row paddingX="xs">
       <Row grow gap="sm" paddingX="md">
@@ -26,21 +26,16 @@ function LiveLink({ page }: { page: Page }): ReactNode {
 }
 
 export function ProfileCard({ page, onEdit }: { page: Page; onEdit(): void }): ReactNode {
-  const { apiUrl } = useServices();
+  const photo = usePictureUri(page.avatarUrl);
+  const bio = page.bio.replace(/\s+/g, " ") || "Add a bio";
   const mayShare = hasRight(page, useUser().id, "manage");
   return (
     <Group>
       <ListRow
-        label={`Edit profile: ${page.title}`}
+        label={`Edit profile: ${page.title}, ${bio}`}
         title={page.title}
-        subtitle={page.bio.replace(/\s+/g, " ") || "Add a bio"}
-        leading={
-          <Avatar
-            uri={page.avatarUrl && apiUrl + page.avatarUrl}
-            initial={initialOf(page.title)}
-            seed={page.id}
-          />
-        }
+        subtitle={bio}
+        leading={<Avatar uri={photo} initial={initialOf(page.title)} seed={page.id} />}
         trailing={<Icon name="pencil" tone="muted" />}
         onPress={onEdit}
       />

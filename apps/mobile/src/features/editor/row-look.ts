@@ -1,6 +1,7 @@
 import { tz } from "@date-fns/tz";
 import { blockTitle } from "@fingerpost/rules/block-types";
 import { MAX_TITLE_CHARACTERS } from "@fingerpost/rules/limits";
+import { picturesIn } from "@fingerpost/rules/media";
 import type { Block, Page } from "@fingerpost/rules/page";
 import { planAt, PLANS } from "@fingerpost/rules/plans";
 import { type HiddenReason, hiddenReasons } from "@fingerpost/rules/visibility";
@@ -8,13 +9,16 @@ import type { IconName } from "@fingerpost/ui";
 import { format, isSameDay, isSameYear } from "date-fns";
 
 import { kindOf } from "../block-form/block-kinds";
+import { useIsCramped } from "./use-is-cramped";
 import { usePageTime } from "./use-page-time";
 
 /** A row in plain values, so that it is drawn again only when one of them changes. */
 export interface RowLook {
   title: string;
   detail: string;
-  icon: IconName;
+  /** Null where the words need its room. */
+  icon: IconName | null;
+  picture: string | null;
   isHeading: boolean;
   /** Whether visitors see it now, which takes more than not being hidden. */
   isShown: boolean;
@@ -53,6 +57,7 @@ export function useRowLooks(
   page: Page,
   { numbered }: { numbered: boolean },
 ): (block: Block) => RowLook {
+  const isCramped = useIsCramped();
   const now = usePageTime(page);
   const reasons = hiddenReasons(page, now);
 
@@ -67,7 +72,8 @@ export function useRowLooks(
     return {
       title: blockTitle(block).slice(0, MAX_TITLE_CHARACTERS),
       detail: numbered ? `No. ${block.position + 1} · ${detail}` : detail,
-      icon: kindOf(block.type).icon,
+      icon: isCramped ? null : kindOf(block.type).icon,
+      picture: picturesIn(block.config)[0] ?? null,
       isHeading: block.type === "heading",
       isShown: !reason,
       isHidden: block.hidden,

@@ -33,10 +33,13 @@ export function describeEdit(edit: Edit, page: Page): string {
   }
 }
 
-export function describeSync({ activity, unsent, refused }: SyncStatus): string {
+export function describeSync(
+  { activity, unsent, refused }: SyncStatus,
+  { isBrief }: { isBrief: boolean },
+): string {
+  const say = (subject: string, state: string): string => (isBrief ? state : `${subject} ${state}`);
   if (activity === "saving") return "saving…";
-  if (activity === "waiting") return `${countOf(unsent, "change")} waiting`;
-  return refused.length > 0
-    ? `${countOf(refused.length, "change")} not saved`
-    : "all changes saved";
+  if (activity === "waiting") return say(countOf(unsent, "change"), "waiting");
+  if (refused.length > 0) return say(countOf(refused.length, "change"), "not saved");
+  return say("all changes", "saved");
 }

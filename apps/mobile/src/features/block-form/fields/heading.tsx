@@ -10,6 +10,7 @@ export const headingKind = defineKind<"heading">({
   schema: headingBlock.schema,
   values: (config) => config,
   start: () => ({ title: "" }),
+  unfinished: { title: "Your heading" },
   summary: () => "Heading",
   Fields: ({ form, isNew }) => (
     <FormText control={form.control} name="title" label="Title" autoFocus={isNew} />

@@ -4,7 +4,7 @@ import { shortUrl, urlSchema } from "@fingerpost/rules/urls";
 import { type ReactNode, useRef } from "react";
 
 import { defineKind, type FieldsProps, type TypedConfig } from "../block-kind";
-import { FormText } from "../controlled-fields";
+import { FormPicture, FormText } from "../controlled-fields";
 
 function LinkFields({ form, isNew, onPasteList }: FieldsProps<TypedConfig<"link">>): ReactNode {
   const before = useRef({ typed: "", suggestion: "" });
@@ -38,6 +38,7 @@ function LinkFields({ form, isNew, onPasteList }: FieldsProps<TypedConfig<"link"
         onChangeText={followUrl}
       />
       <FormText control={form.control} name="title" label="Title" />
+      <FormPicture control={form.control} name="imageUrl" label="Thumbnail" shape="square" />
     </>
   );
 }
@@ -49,7 +50,7 @@ export const linkKind = defineKind<"link">({
   schema: linkBlock.schema,
   values: (config) => ({ imageUrl: null, ...config }),
   start: () => ({ url: "", title: "", imageUrl: null }),
-  unfinished: { url: "https://example.com" },
+  unfinished: { title: "Your link", url: "https://example.com" },
   summary: (config) => shortUrl(config.url),
   Fields: LinkFields,
 });

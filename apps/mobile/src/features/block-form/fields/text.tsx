@@ -10,6 +10,7 @@ export const textKind = defineKind<"text">({
   schema: textBlock.schema,
   values: (config) => config,
   start: () => ({ body: "" }),
+  unfinished: { body: "Your text" },
   summary: () => "Text",
   Fields: ({ form, isNew }) => (
     <FormText control={form.control} name="body" label="Text" multiline autoFocus={isNew} />

@@ -18,6 +18,7 @@ import { Platform, View, type ViewStyle } from "react-native";
 import type { RowLook } from "../row-look";
 import { STEPS } from "../steps";
 import type { RowActions } from "./row-actions";
+import { RowPicture } from "./row-picture";
 
 const SPOKEN_ACTIONS = [
   ...STEPS.map(({ to, label }) => ({ name: to, label })),
@@ -35,7 +36,7 @@ export interface RowCardProps extends RowLook {
 
 export function RowCard({ id, height, isSelected, actions, ...look }: RowCardProps): ReactNode {
   const styles = useStyles();
-  const { title, detail } = look;
+  const { title, detail, icon, picture } = look;
   const toggle = (): void => actions?.toggleSelected(id);
 
   function onSpokenAction(name: string): void {
@@ -63,7 +64,8 @@ export function RowCard({ id, height, isSelected, actions, ...look }: RowCardPro
         onLongPress={toggle}
         style={styles.body}
       >
-        <IconTile name={look.icon} tone={look.isHeading ? "accent" : "neutral"} />
+        {icon && picture && <RowPicture address={picture} icon={icon} />}
+        {icon && !picture && <IconTile name={icon} tone={look.isHeading ? "accent" : "neutral"} />}
         <Stack grow>
           <Text
             testID="block-title"
