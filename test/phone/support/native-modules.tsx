@@ -48,6 +48,15 @@ jest.mock("expo-crypto", () => ({
   randomUUID: require("node:crypto").randomUUID,
 }));
 
+jest.mock("@react-native-community/datetimepicker", () => {
+  const { View } = require("react-native");
+  return {
+    __esModule: true,
+    default: (props: object) => <View testID="picker" {...props} />,
+    DateTimePickerAndroid: { open: jest.fn() },
+  };
+});
+
 jest.mock("react-native-webview", () => {
   const { useImperativeHandle } = require("react");
   const { View } = require("react-native");

@@ -1,9 +1,11 @@
 import path from "node:path";
 
 import fastifyStatic from "@fastify/static";
+import { PREVIEW_SCRIPT } from "@fingerpost/renderer/preview/shell";
 import type { FastifyReply } from "fastify";
 
 import type { Module } from "../module";
+import { hashSource } from "../public-page/policy";
 
 const BASE = "/app";
 const SERVICE_WORKER = "service-worker.js";
@@ -15,7 +17,7 @@ const HASHED = /^(_expo|assets)\//;
 function contentSecurityPolicy(publicUrl: string): string {
   return [
     "default-src 'none'",
-    "script-src 'self' 'wasm-unsafe-eval'",
+    `script-src 'self' 'wasm-unsafe-eval' ${hashSource(PREVIEW_SCRIPT)}`,
     // React Native for Web writes its styles at run time.
     "style-src 'self' 'unsafe-inline'",
     `img-src 'self' ${publicUrl} data: blob:`,
@@ -43,6 +45,7 @@ export const browserAppModule: Module = {
     const sendStartPage = (reply: FastifyReply): FastifyReply =>
       reply.headers(startPageHeaders).sendFile("index.html");
 
+    app.get("/", (_request, reply) => reply.redirect(BASE));
     app.get(BASE, (_request, reply) => sendStartPage(reply));
     app.get(`${BASE}/${SERVICE_WORKER}`, (_request, reply) =>
       reply.header("service-worker-allowed", BASE).sendFile(SERVICE_WORKER),
