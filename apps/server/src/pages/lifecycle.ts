@@ -11,6 +11,7 @@ import { and, eq, ne } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Member } from "../http/guard";
 import { enforcePlan } from "../http/plan-limits";
+import { releasePicturesOf } from "../media/clear";
 import { pageFor } from "./load";
 import { pageRefusal } from "./room";
 import { claimSlug, holdSlug } from "./slugs";
@@ -74,6 +75,7 @@ export async function markShared(context: Context, member: Member): Promise<Page
 export async function deletePage(context: Context, pageId: string): Promise<void> {
   await context.db.transaction(async (transaction) => {
     await holdSlug(transaction, await lockPage(transaction, pageId), context.now());
+    await releasePicturesOf(transaction, pageId);
     await transaction.delete(pages).where(eq(pages.id, pageId));
   });
 }
