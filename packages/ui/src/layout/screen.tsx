@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from "react";
+import { createContext, use, useRef, useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWide } from "../platform/use-is-wide";
@@ -46,11 +46,15 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: use(AboveTabBar) ? 0 : insets.bottom,
   };
+  // A notice above the screen moves it down, which the keyboard's overlap must allow for.
+  const screen = useRef<View>(null);
+  const [top, setTop] = useState(0);
+  const measureTop = (): void => screen.current?.measureInWindow((_x, y) => setTop(y));
   const column = [styles.column, { maxWidth: MAX_WIDTH_PT[width] }];
 
   return (
-    <View role="main" style={[styles.screen, safeArea]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+    <View ref={screen} onLayout={measureTop} role="main" style={[styles.screen, safeArea]}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
         <View style={column}>
           <Header {...header} />
           <View style={styles.banner}>
