@@ -4,6 +4,7 @@ import { Button } from "../controls/button";
 import { Text } from "../display/text";
 import { makeStyles } from "../theme/theme";
 import { radius, space } from "../theme/tokens";
+import { DISMISSAL_MS } from "./dismissal";
 import { Layer } from "./layer";
 import { useOverlays, type Question } from "./store";
 
@@ -13,7 +14,10 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     function answer(confirmed: boolean): void {
       useOverlays.setState({ asking: null });
-      resolve(confirmed);
+      // The answer often closes the sheet underneath, which has to wait for the question to go.
+      const mustWait = DISMISSAL_MS > 0 && useOverlays.getState().sheets.length > 0;
+      if (mustWait) setTimeout(resolve, DISMISSAL_MS, confirmed);
+      else resolve(confirmed);
     }
     useOverlays.setState({ asking: { question, answer } });
   });

@@ -1,15 +1,14 @@
 import { useEffect, useLayoutEffect, useState } from "react";
-import { Platform } from "react-native";
+import { DISMISSAL_MS } from "./dismissal";
 
-const MUST_WAIT = Platform.OS === "ios";
-const DISMISSAL_MS = 400;
+const MUST_WAIT = DISMISSAL_MS > 0;
 let lastClosedAt = -Infinity;
 
 function noteClosing(): void {
   lastClosedAt = performance.now();
 }
 
-/** Whether a layer may show yet: iOS drops a modal presented while another is being dismissed. */
+/** Whether a layer may show yet, or must wait for the last one to go. */
 export function useTurn(): boolean {
   const [hasTurn, setHasTurn] = useState(!MUST_WAIT);
   useLayoutEffect(() => noteClosing, []);
