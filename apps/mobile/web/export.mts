@@ -4,19 +4,23 @@ import { execFileSync } from "node:child_process";
 import { hash } from "node:crypto";
 import { readdir, readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { promisify } from "node:util";
+import { parseArgs, promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { build } from "esbuild";
 
 const BASE = "/app";
 const OUTPUT = "dist/web";
 
-/** What every screen needs offline. The rest, such as Skia's engine, is stored when first used. */
-const ESSENTIAL = /\.(js|css|ttf)$/;
+/** The code and its typeface. The rest, such as Skia's engine, is stored when first used. */
+const ESSENTIAL = /\.(js|css)$|inter-latin-wght/;
 const COMPRESSIBLE = /\.(js|css|html|ttf|wasm|svg|ico)$/;
 
+/** `--quick` spends no time on making the export small. */
+const { quick } = parseArgs({ options: { quick: { type: "boolean" } } }).values;
+
 function exportProject(): void {
-  execFileSync("expo", ["export", "--platform", "web", "--source-maps", "--output-dir", OUTPUT], {
+  const finish = quick ? "--no-minify" : "--source-maps";
+  execFileSync("expo", ["export", "--platform", "web", "--output-dir", OUTPUT, finish], {
     stdio: "inherit",
     env: { ...process.env, WEB_BASE_URL: BASE, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
   });
@@ -45,4 +49,4 @@ async function compress(file: string): Promise<void> {
 exportProject();
 const files = await readdir(OUTPUT, { recursive: true });
 await addServiceWorker(files);
-await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map(compress));
+if (!quick) await Promise.all(files.filter((file) => COMPRESSIBLE.test(file)).map(compress));
