@@ -83,3 +83,21 @@ test("a webhook is set up, tested and turned off", async () => {
   expect(webhook).toMatchObject({ url: "https://example.com/hook", active: false });
   expect(setStringAsync).toHaveBeenCalledWith(webhook!.secret);
 });
+
+test("a field is added to the ready sign-up, and gets a readable key", async () => {
+  const { api, params } = await launchAt("?block=form");
+  await press(/E-mail sign-up/);
+  await press("Add field");
+  await press(/^Phone/);
+  await press("Move field 2 up");
+  await press("Save");
+
+  await waitFor(async () =>
+    expect((await api.getPage({ params })).blocks.map(({ config }) => config)).toContainEqual(
+      expect.objectContaining({
+        title: "Join my mailing list",
+        fields: ["phone", "email"].map((key) => expect.objectContaining({ key, kind: key })),
+      }),
+    ),
+  );
+});
