@@ -12,7 +12,7 @@ async function expectRefusedThenSent(page: Page) {
   await page.getByLabel("Level").selectOption("Practised");
   await sendForm(page, { "E-mail": "Ada@Example.com", Phone: "call me", Note: NOTE });
 
-  await expect(page.getByLabel("Phone")).toHaveAccessibleDescription(/^Phone must be a number/);
+  await expect(page.getByLabel("Phone")).toHaveAccessibleDescription(/^“Phone” must be a number/);
   await expect(page.getByLabel("Phone")).toHaveValue("call me");
   await expect(page.getByLabel("Note")).toHaveValue(NOTE);
   await expect(page.getByText(THANKS)).toBeHidden();

@@ -40,10 +40,10 @@ describe("submitting", () => {
     const { page } = await setUp();
     await expect(page.submit({ level: "Master" })).rejects.toMatchObject({
       status: 400,
-      message: "E-mail can't be empty",
+      message: "“E-mail” can't be empty",
       fields: {
-        "values.email": "E-mail can't be empty",
-        "values.level": "Level must be one of the options",
+        "values.email": "“E-mail” can't be empty",
+        "values.level": "“Level” must be one of the options",
       },
     });
     expect(await page.contacts()).toEqual([]);

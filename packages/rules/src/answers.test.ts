@@ -32,20 +32,20 @@ test.each([
 });
 
 test.each([
-  ["email", "name@example", "Yours must be an address like"],
-  ["phone", "call me", "Yours must be a number like"],
-  ["phone", "+91 98765", "Yours must be a number like"],
-  ["choice", "Teapot", "Yours must be one of the options"],
-  ["text", " \u200B", "Yours can't be empty"],
-  ["text", null, "Yours can't be empty"],
-  ["text", ["a"], "Yours must be text"],
+  ["email", "name@example", "“Yours” must be an address like"],
+  ["phone", "call me", "“Yours” must be a number like"],
+  ["phone", "+91 98765", "“Yours” must be a number like"],
+  ["choice", "Teapot", "“Yours” must be one of the options"],
+  ["text", " \u200B", "“Yours” can't be empty"],
+  ["text", null, "“Yours” can't be empty"],
+  ["text", ["a"], "“Yours” must be text"],
 ])("the %s answer %j is refused by name", (kind, typed, message) => {
   expect(() => read(kind, typed)).toThrow(message);
 });
 
 test("an answer holds 5,000 characters and no more", () => {
   expect(read("text", "a".repeat(5000))).toHaveLength(5000);
-  expect(() => read("text", "a".repeat(5001))).toThrow("Yours can have up to 5,000 characters");
+  expect(() => read("text", "a".repeat(5001))).toThrow("“Yours” can have up to 5,000 characters");
 });
 
 test("empty answers and unknown keys are left out, but something must be left", () => {
@@ -66,7 +66,7 @@ test("whatever is typed is refused by name, or stored in a form that passes unch
       try {
         stored = read(kind, answer);
       } catch (error) {
-        expect(error.issues[0].message).toMatch(/^Yours /);
+        expect(error.issues[0].message).toMatch(/^“Yours” /);
         return;
       }
       expect(read(kind, stored)).toBe(stored);

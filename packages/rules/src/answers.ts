@@ -47,7 +47,9 @@ const KINDS: Record<FormField["kind"], Kind> = {
 };
 
 function answerSchema(field: FormField): z.ZodType<string> {
-  const { label, required, kind } = field;
+  const { required, kind } = field;
+  // In quotes, since a label is often a whole question.
+  const label = `“${field.label}”`;
   return paragraphSchema({ label, max: MAX_ANSWER_CHARACTERS, mayBeEmpty: !required }).transform(
     (typed, context) => {
       const answer = typed && KINDS[kind].read(typed, field);

@@ -1,4 +1,4 @@
-import { confirm, Group, IconButton, ListRow, Row, Text, toast } from "@fingerpost/ui";
+import { confirm, Group, IconButton, ListRow, Row, Stack, Text, toast } from "@fingerpost/ui";
 import { setStringAsync } from "expo-clipboard";
 import { type ReactNode, useState } from "react";
 
@@ -32,9 +32,11 @@ export function SecretRows({ pageId, secret }: { pageId: string; secret: string 
       footer="Your receiver can check with it that a delivery came from Fingerpost, using any Standard Webhooks library."
     >
       <Row paddingX="lg" paddingY="sm">
-        <Text mono grow variant="caption" selectable={isShown}>
-          {isShown ? secret : MASK}
-        </Text>
+        <Stack grow>
+          <Text mono variant="caption" selectable={isShown}>
+            {isShown ? secret : MASK}
+          </Text>
+        </Stack>
         <IconButton
           icon={isShown ? "eye-off" : "eye"}
           label={isShown ? "Hide secret" : "Show secret"}
