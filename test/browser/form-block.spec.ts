@@ -1,9 +1,43 @@
 import { FIELDS, form } from "../support/forms";
 import { expectAccessible } from "./support/accessibility";
-import { addBlock, button, choose, expectSaved, openBlock, saveForm } from "./support/editor";
+import {
+  addBlock,
+  button,
+  choose,
+  dragRow,
+  expectSaved,
+  openBlock,
+  saveForm,
+} from "./support/editor";
 import { test } from "./support/editor-fixtures";
 import { expect } from "./support/fixtures";
 import { openForm, sendForm } from "./support/forms";
+
+test("a form dragged to the top is first in the preview and on the public page", async ({
+  page,
+  open,
+  owner,
+  openEditor,
+  newDevice,
+}) => {
+  const { id, url, params } = await openEditor([]);
+  await addBlock(page, "Link", { URL: "example.com/shop", Title: "Shop" });
+  await addBlock(page, "Text", { Text: "Open on Sundays" });
+  await addBlock(page, ["Form", "Your own questions"], { Title: "Classes" });
+  await dragRow(page, "Classes", "Shop");
+  await expectSaved(page);
+  const inOrder = [/^Classes/, "Shop", "Open on Sundays"];
+
+  await open(`/pages/${id}/preview`);
+  await expect(page.getByTitle("Page preview").contentFrame().locator(".block")).toHaveText(
+    inOrder,
+  );
+
+  await owner.api.publishPage({ params });
+  const visitor = await newDevice();
+  await visitor.goto(url);
+  await expect(visitor.locator(".block")).toHaveText(inOrder);
+});
 
 test("the ready e-mail sign-up works without any typing", async ({
   page,
