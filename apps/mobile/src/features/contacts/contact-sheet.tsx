@@ -56,16 +56,19 @@ export function ContactSheet({ contact, timeZone, mayDelete, onClose }: Props): 
         </Text>
         <WebhookPill contact={contact} />
       </Stack>
-      <Group>
-        {answeredQuestions(contact).map(({ key, label, answer }) => (
-          <Stack key={key} paddingX="lg" paddingY="md">
-            <Text variant="caption" tone="muted">
-              {label}
-            </Text>
-            <Text selectable>{answer}</Text>
-          </Stack>
-        ))}
-      </Group>
+      {/* It takes the focus, so that keys can scroll long answers. */}
+      <Stack role="group" aria-label="Answers" tabIndex={0}>
+        <Group>
+          {answeredQuestions(contact).map(({ key, label, answer }) => (
+            <Stack key={key} paddingX="lg" paddingY="md">
+              <Text variant="caption" tone="muted">
+                {label}
+              </Text>
+              <Text selectable>{answer}</Text>
+            </Stack>
+          ))}
+        </Group>
+      </Stack>
     </Sheet>
   );
 }
