@@ -1,7 +1,8 @@
 import { socialsBlock } from "@fingerpost/rules/blocks/socials";
+import { NETWORKS } from "@fingerpost/rules/networks";
 
 import { defineKind } from "../block-kind";
-import { FormText } from "../controlled-fields";
+import { ProfileList } from "./socials/profile-list";
 
 export const socialsKind = defineKind<"socials">({
   name: "Socials",
@@ -9,9 +10,7 @@ export const socialsKind = defineKind<"socials">({
   line: "A row of icons for your profiles",
   schema: socialsBlock.schema,
   values: (config) => config,
-  start: () => ({ profiles: [{ network: "instagram", handle: "" }] }),
-  summary: () => "Socials",
-  Fields: ({ form }) => (
-    <FormText control={form.control} name="profiles.0.handle" label="Instagram" />
-  ),
+  start: () => ({ profiles: [] }),
+  summary: ({ profiles }) => profiles.map(({ network }) => NETWORKS[network].name).join(", "),
+  Fields: ProfileList,
 });
