@@ -1,0 +1,1 @@
+export { MovingSwatch } from "./moving-swatch";
