@@ -5,8 +5,8 @@ import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { PictureField } from "../media/picture-field";
+import { useSkia } from "../skia/use-skia";
 import { ColorOptions } from "./color-options";
-import { MovingSwatch } from "./moving-swatch-view";
 import { Option, Options } from "./option";
 import { StillSwatch } from "./still-swatch";
 import type { Designer } from "./use-design";
@@ -32,6 +32,7 @@ function PictureOptions({ designer: { saved, choose } }: { designer: Designer })
 }
 
 function MovingOptions({ designer }: { designer: Designer }): ReactNode {
+  const skia = useSkia();
   const isInView = useIsFocused();
   const moves = !useReducedMotion() && isInView;
   return (
@@ -39,7 +40,6 @@ function MovingOptions({ designer }: { designer: Designer }): ReactNode {
       {MOVING_BACKGROUND_IDS.map((value) => {
         const background = MOVING_BACKGROUNDS[value];
         const choice = { background: { kind: "animated", value } } as const;
-        const still = <StillSwatch background={background} />;
         return (
           <Option
             key={value}
@@ -49,7 +49,8 @@ function MovingOptions({ designer }: { designer: Designer }): ReactNode {
             planNeeded={designer.planNeeded(choice)}
             onPress={() => designer.choose(choice)}
           >
-            {moves ? <MovingSwatch background={background} fallback={still} /> : still}
+            <StillSwatch background={background} />
+            {moves && skia && <skia.MovingSwatch background={background} />}
           </Option>
         );
       })}

@@ -17,7 +17,7 @@ import { useDesign } from "./use-design";
 
 function Studio({ page }: { page: Page }): ReactNode {
   const designer = useDesign(page);
-  const status = describeSync(useSyncStatus(page.id));
+  const status = describeSync(useSyncStatus(page.id), { isBrief: false });
   const isWide = useIsWide();
   const isTrying = Object.keys(designer.tried).length > 0;
   return (

@@ -43,13 +43,7 @@ function GlidingDisc({ disc, side, clock }: DiscProps): ReactNode {
   );
 }
 
-interface Props {
-  background: MovingBackground;
-  /** Lies under the canvas, so that nothing blinks before its first frame. */
-  fallback?: ReactNode;
-}
-
-export function MovingSwatch({ background, fallback }: Props): ReactNode {
+export function MovingSwatch({ background }: { background: MovingBackground }): ReactNode {
   const clock = useClock();
   const [side, setSide] = useState(0);
   return (
@@ -57,7 +51,6 @@ export function MovingSwatch({ background, fallback }: Props): ReactNode {
       style={StyleSheet.absoluteFill}
       onLayout={(event) => setSide(event.nativeEvent.layout.width)}
     >
-      {fallback}
       {side > 0 && (
         <Canvas style={{ position: "absolute", width: side, height: side }}>
           <Fill color={background.base} />

@@ -1,1 +1,0 @@
-export { MovingSwatch } from "./moving-swatch";
