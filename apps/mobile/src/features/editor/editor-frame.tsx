@@ -4,11 +4,12 @@ import { Button, IconButton, Row, Screen, useIsWide } from "@fingerpost/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
-import { usePageSync, useSyncStatus } from "../../lib/edits/use-page";
+import { useSyncStatus } from "../../lib/edits/use-page";
 import { useOnline } from "../../lib/online";
 import { useUser } from "../../lib/session";
 
 import { STATUSES } from "../pages/page-identity";
+import { History } from "./history";
 import { SavingSpinner, SyncBanners } from "./sync-notices";
 import type { Editor } from "./use-editor";
 import { useIsCramped } from "./use-is-cramped";
@@ -17,23 +18,6 @@ import { describeSync } from "./wording";
 
 export function goToPages(): void {
   router.dismissTo("/");
-}
-
-function History({ pageId }: { pageId: string }): ReactNode {
-  const { undo, redo } = usePageSync(pageId);
-  const { canUndo, canRedo } = useSyncStatus(pageId);
-  const isWide = useIsWide();
-  const redoButton = (
-    <IconButton icon="redo-2" label="Redo" tone="accent" disabled={!canRedo} onPress={redo} />
-  );
-  // On a phone Redo comes and goes, on the side where it won't push Undo from under the thumb.
-  return (
-    <>
-      {!isWide && canRedo && redoButton}
-      <IconButton icon="undo-2" label="Undo" tone="accent" disabled={!canUndo} onPress={undo} />
-      {isWide && redoButton}
-    </>
-  );
 }
 
 function OwnerActions({ page }: { page: Page }): ReactNode {

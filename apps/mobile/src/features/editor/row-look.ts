@@ -6,7 +6,9 @@ import type { Block, Page } from "@fingerpost/rules/page";
 import { planAt, PLANS } from "@fingerpost/rules/plans";
 import { type HiddenReason, hiddenReasons } from "@fingerpost/rules/visibility";
 import type { IconName } from "@fingerpost/ui";
-import { format, isSameDay, isSameYear } from "date-fns";
+import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
+import { isSameYear } from "date-fns/isSameYear";
 
 import { kindOf } from "../block-form/block-kinds";
 import { useIsCramped } from "./use-is-cramped";
