@@ -36,13 +36,21 @@ test("the time zone is found by its city", async ({ page, owner, open }) => {
   expect((await owner.api.getPage({ params: { id } })).timeZone).toBe("America/New_York");
 });
 
-test("unpublishing takes the page off its link", async ({ page, owner, open }) => {
+test("unpublishing takes the page off its link, and publishing puts it back", async ({
+  page,
+  owner,
+  open,
+}) => {
   const { id, url } = await makePage(owner.api, { blocks: ["Shop"], published: true });
   await open(`/pages/${id}/settings`);
   await page.getByRole("button", { name: "Unpublish" }).click();
   await page.getByRole("dialog").getByRole("button", { name: "Unpublish" }).click();
   await expect(page.getByText("Unpublished", { exact: true })).toBeVisible();
   expect((await fetch(url)).status).toBe(404);
+
+  await page.getByRole("button", { name: /^Publish/ }).click();
+  await expect(page.getByText("Published", { exact: true })).toBeVisible();
+  expect((await fetch(url)).status).toBe(200);
 });
 
 test("deleting asks first, and then leaves Pages without the page", async ({

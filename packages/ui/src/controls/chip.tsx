@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Icon } from "../display/icon";
 import { Text } from "../display/text";
+import { useIsWide } from "../platform/use-is-wide";
 import { makeStyles } from "../theme/theme";
 import { radius, space, TOUCH_PT } from "../theme/tokens";
 import type { Action } from "./button";
@@ -36,6 +37,8 @@ export function Chip({ label, icon, selected, ...tappable }: ChipProps): ReactNo
 
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  // A mouse has no easy way to scroll sideways.
+  if (useIsWide()) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -69,5 +72,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   scroller: { flexGrow: 0, flexShrink: 0 },
+  wrapped: { flexDirection: "row", flexWrap: "wrap", columnGap: space.sm },
   row: { gap: space.sm },
 }));

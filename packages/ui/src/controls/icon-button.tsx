@@ -38,6 +38,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.control,
+    outlineOffset: -3,
   },
   hover: { backgroundColor: colors.recessed },
 }));

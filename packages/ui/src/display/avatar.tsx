@@ -1,6 +1,7 @@
 import { Image } from "expo-image";
 import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
+import { useTheme } from "../theme/theme";
 import { radius } from "../theme/tokens";
 import { faces } from "../theme/typeface";
 
@@ -18,7 +19,8 @@ type AvatarProps = {
 export function Avatar({ uri, initial, seed = initial, size = "md" }: AvatarProps): ReactNode {
   const side = SIZE_PT[size];
   const sum = [...seed].reduce((total, character) => total + character.charCodeAt(0), 0);
-  const backgroundColor = GROUNDS[sum % GROUNDS.length];
+  const { colors } = useTheme();
+  const backgroundColor = uri ? colors.recessed : GROUNDS[sum % GROUNDS.length];
   return (
     <View aria-hidden style={[styles.circle, { width: side, height: side, backgroundColor }]}>
       {uri ? (

@@ -33,7 +33,7 @@ export function ConfirmDialog(): ReactNode {
   return (
     <Layer label={title} onRequestClose={decline} style={styles.stage}>
       <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
-        <Text variant="heading" heading={2}>
+        <Text variant="heading" heading={2} lines={4}>
           {title}
         </Text>
         {!!message && (

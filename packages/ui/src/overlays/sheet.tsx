@@ -67,7 +67,9 @@ function OpenSheet({
       style={isWide && sparesPreview && styles.besidePreview}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, isWide && styles.wideStage]}>
+        {/* Takes the first focus, unless a field asks for it. */}
         <Animated.View
+          tabIndex={-1}
           style={[
             styles.panel,
             isWide
@@ -119,6 +121,8 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     flexShrink: 1,
     width: "100%",
     maxWidth: 640,
+    outlineStyle: "solid",
+    outlineWidth: 0,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.page,

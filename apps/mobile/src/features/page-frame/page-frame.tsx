@@ -29,7 +29,7 @@ export function PageFrame(): ReactNode {
 function useIsGone(pageId: string): boolean {
   const { data, error } = usePage(pageId);
   const [goneId, setGoneId] = useState<string>();
-  const isRefused = error instanceof ApiError && [400, 404].includes(error.status);
+  const isRefused = error instanceof ApiError && error.status === 404;
   if (isRefused && goneId !== pageId) setGoneId(pageId);
   return !data && goneId === pageId;
 }

@@ -2,6 +2,7 @@ import { allowanceRefusal, planAt } from "@fingerpost/rules/plans";
 import {
   Button,
   EmptyState,
+  Grid,
   IconButton,
   Mark,
   Row,
@@ -16,8 +17,10 @@ import { QueryView } from "../../lib/query-view";
 import { serverNow } from "../../lib/server-clock";
 import { useUser } from "../../lib/session";
 import { NewPageSheet } from "./new-page-sheet";
-import { PageCards } from "./page-cards";
+import { PageCard } from "./page-card";
 import { usePages } from "./queries";
+
+const MOST_IN_ONE_COLUMN = 4;
 
 export function PagesScreen(): ReactNode {
   const user = useUser();
@@ -32,6 +35,7 @@ export function PagesScreen(): ReactNode {
     else setCreating(true);
   }
 
+  const columns = isWide && (pages.data?.length ?? 0) > MOST_IN_ONE_COLUMN ? 2 : 1;
   const newPage = { label: "New page", icon: "plus", onPress: startPage } as const;
   // With no pages yet, the empty state holds the button.
   const newPageButton = !!pages.data?.length && <Button {...newPage} />;
@@ -40,7 +44,7 @@ export function PagesScreen(): ReactNode {
     <Screen
       large
       title="Pages"
-      width={isWide ? "wide" : "regular"}
+      width={columns > 1 ? "wide" : "regular"}
       leading={<Mark />}
       actions={
         <Row gap="sm">
@@ -58,7 +62,11 @@ export function PagesScreen(): ReactNode {
       <QueryView query={pages} skeleton={<Skeleton shape="card" count={2} />}>
         {(list) =>
           list.length > 0 ? (
-            <PageCards pages={list} />
+            <Grid columns={columns}>
+              {list.map((page) => (
+                <PageCard key={page.id} summary={page} />
+              ))}
+            </Grid>
           ) : (
             <EmptyState
               icon="signpost"

@@ -9,8 +9,8 @@ import { usePageId } from "../../lib/page-id";
 import { QueryView } from "../../lib/query-view";
 import { useUser } from "../../lib/session";
 import { PageIdentity } from "../pages/page-identity";
-import { ClosingRows } from "./closing-rows";
 import { LinkRows } from "./link-rows";
+import { StatusRows } from "./status-rows";
 
 const TOOLS: { path: string; icon: IconName; title: string; subtitle: string }[] = [
   { path: "sales", icon: "receipt", title: "Sales", subtitle: "Orders and bookings" },
@@ -57,7 +57,7 @@ function PageSettings({ page }: { page: Page }): ReactNode {
       ) : (
         <Banner message="You can change this page's blocks and design, and read its stats and contacts. The rest is up to its owner." />
       )}
-      <ClosingRows page={page} />
+      <StatusRows page={page} />
     </>
   );
 }

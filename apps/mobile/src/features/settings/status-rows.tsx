@@ -6,19 +6,32 @@ import type { ReactNode } from "react";
 
 import { useOnline } from "../../lib/online";
 import { useUser } from "../../lib/session";
+import { usePublish } from "../editor/use-publish";
 import { usePartWith, useUnpublish } from "./mutations";
 
-/** Unpublishing, deleting and leaving, each for those who may. */
-export function ClosingRows({ page }: { page: Page }): ReactNode {
+/** Publishing, unpublishing, deleting and leaving, each for those who may. */
+export function StatusRows({ page }: { page: Page }): ReactNode {
   const userId = useUser().id;
   const online = useOnline();
+  const mayManage = hasRight(page, userId, "manage");
+  const { publish, isPublishing } = usePublish(page.id);
   const unpublish = useUnpublish(page.id);
   const remove = usePartWith(page.id, "deletePage");
   const leave = usePartWith(page.id, "leavePage");
 
   return (
     <Group footer={online ? undefined : "Connect to change these settings."}>
-      {hasRight(page, userId, "manage") && page.status === "published" && (
+      {mayManage && page.status !== "published" && (
+        <ListRow
+          icon="rocket"
+          title="Publish"
+          subtitle="Show it to visitors"
+          trailing={isPublishing ? <Spinner /> : null}
+          disabled={!online || isPublishing}
+          onPress={publish}
+        />
+      )}
+      {mayManage && page.status === "published" && (
         <AskingRow
           icon="eye-off"
           title="Unpublish"

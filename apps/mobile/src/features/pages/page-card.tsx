@@ -1,5 +1,5 @@
 import type { PageSummary } from "@fingerpost/contract/routes/pages";
-import { Card, Grid, Row, Stack, Text, Trend, useIsWide } from "@fingerpost/ui";
+import { Card, Row, Stack, Text, Trend } from "@fingerpost/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -7,17 +7,7 @@ import { countDone, STEPS } from "../checklist/steps";
 import { PageIdentity } from "./page-identity";
 import { useDeviceCopy } from "./use-device-copy";
 
-export function PageCards({ pages }: { pages: PageSummary[] }): ReactNode {
-  return (
-    <Grid columns={useIsWide() ? 2 : 1}>
-      {pages.map((page) => (
-        <PageCard key={page.id} summary={page} />
-      ))}
-    </Grid>
-  );
-}
-
-function PageCard({ summary }: { summary: PageSummary }): ReactNode {
+export function PageCard({ summary }: { summary: PageSummary }): ReactNode {
   const page = useDeviceCopy(summary);
   const { viewsToday, trend } = summary;
   const done = countDone(page.checklist);
