@@ -54,8 +54,8 @@ export function Text({
 const styles = StyleSheet.create({
   ...faces,
   tabular: { fontVariant: ["tabular-nums"] },
-  shrink: { flexShrink: 1, maxWidth: "100%" },
-  grow: { flex: 1 },
+  shrink: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
+  grow: { flex: 1, minWidth: 0 },
   start: { textAlign: "left" },
   center: { textAlign: "center" },
   end: { textAlign: "right" },

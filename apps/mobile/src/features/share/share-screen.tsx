@@ -1,11 +1,11 @@
 import type { Page } from "@fingerpost/rules/page";
 import { hasRight } from "@fingerpost/rules/rights";
 import { Button, Card, EmptyState, Row, Screen, Skeleton, Stack, Text } from "@fingerpost/ui";
-import { router } from "expo-router";
 import { type ReactNode, useRef } from "react";
 import type { View } from "react-native";
 
 import { usePage } from "../../lib/edits/use-page";
+import { goBack } from "../../lib/go-back";
 import { usePageId } from "../../lib/page-id";
 import { QueryView } from "../../lib/query-view";
 import { useUser } from "../../lib/session";
@@ -24,7 +24,7 @@ export function ShareScreen(): ReactNode {
       title="Share"
       subtitle={query.data?.title}
       width="narrow"
-      onBack={() => (router.canGoBack() ? router.back() : router.replace(`/pages/${pageId}`))}
+      onBack={() => goBack(`/pages/${pageId}`)}
     >
       <QueryView query={query} skeleton={<Skeleton shape="chart" count={2} />}>
         {(page) =>

@@ -61,6 +61,3 @@ function useMarkShared({ id, checklist }: Page): () => void {
     if (!checklist.shared) mutate();
   };
 }
-
-export const useSharing: (page: Page, code?: unknown) => ReturnType<typeof useLinkSharing> =
-  useLinkSharing;
