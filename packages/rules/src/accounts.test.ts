@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { codeSchema, twoStepPhoneSchema } from "./accounts";
+import { codeSchema } from "./accounts";
 
 test("a code is the same whatever spaces and dashes were copied with it", () => {
   const gap = fc.constantFrom("", " ", "-", "–", "\n", "\u00A0", "\u200B");
@@ -14,15 +14,4 @@ test("a code is the same whatever spaces and dashes were copied with it", () => 
 
 test.each(["", "12345", "1234567", "12345a"])("%j is no code", (typed) => {
   expect(() => codeSchema.parse(typed)).toThrow("Enter the 6-digit code");
-});
-
-test.each(["+919876543210", " +91 98765-43210 ", "0091 (98765) 43210"])(
-  "%j is one number",
-  (phone) => {
-    expect(twoStepPhoneSchema.parse({ phone })).toEqual({ phone: "+919876543210" });
-  },
-);
-
-test.each(["98765 43210", "+91 987", "soon"])("%j is refused as a number", (phone) => {
-  expect(() => twoStepPhoneSchema.parse({ phone })).toThrow("with its country code");
 });

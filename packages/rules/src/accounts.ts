@@ -1,4 +1,3 @@
-import { parsePhoneNumberFromString } from "libphonenumber-js";
 import * as z from "zod";
 
 import { ROLES } from "./rights";
@@ -56,18 +55,6 @@ export const codeSchema = z
   .regex(new RegExp(`^\\d{${CODE_DIGITS}}$`), NO_CODE);
 
 export const passwordChangeSchema = newLoginSchema.pick({ password: true });
-
-const NO_NUMBER = "Enter the number with its country code, like +91 98765 43210";
-
-export const twoStepPhoneSchema = z.object({
-  phone: z
-    .string(NO_NUMBER)
-    .overwrite((typed) => {
-      const parsed = parsePhoneNumberFromString(typed.trim().replace(/^00/, "+"));
-      return parsed?.isPossible() ? parsed.number : "";
-    })
-    .min(1, NO_NUMBER),
-});
 
 export const invitationSchema = z.object({
   email: emailSchema,

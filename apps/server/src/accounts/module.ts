@@ -5,6 +5,7 @@ import { deleteAccount } from "./delete-account";
 import { hashInTurn } from "./hashing";
 import { signInOptions, signInWithIdentity } from "./identities";
 import { proposePassword, replacePassword, signInWithPassword } from "./passwords";
+import { twoStepPhoneSchema } from "./phone-number";
 import { confirmPhone, loadSecurity, proposePhone, setPhone, setTwoStep } from "./security";
 import { sendCode } from "./send-code";
 import { closeSession } from "./sessions";
@@ -37,7 +38,9 @@ export const accountsModule: Module = {
     on("changePassword", async ({ caller, body }) =>
       replacePassword(context, caller, await hashInTurn(body.password)),
     );
-    on("addPhone", ({ caller, body }) => proposePhone(context, caller, body.phone));
+    on("addPhone", ({ caller, body }) =>
+      proposePhone(context, caller, twoStepPhoneSchema.parse(body).phone),
+    );
     on("confirmPhone", ({ caller, body }) => confirmPhone(context, caller, body));
     on("removePhone", ({ caller }) => setPhone(context, caller.userId, null));
   },

@@ -6,7 +6,6 @@ import {
   loginSchema,
   newLoginSchema,
   passwordChangeSchema,
-  twoStepPhoneSchema,
 } from "@fingerpost/rules/accounts";
 import { idSchema } from "@fingerpost/rules/ids";
 import { PLAN_IDS } from "@fingerpost/rules/plans";
@@ -168,7 +167,7 @@ export const accountRoutes = defineRoutes({
     path: "/account/phone",
     summary: "Text a code to the number that two-step codes should go to",
     access: "recentSignIn",
-    body: twoStepPhoneSchema,
+    body: z.object({ phone: z.string() }),
     response: challengeSchema,
   },
   confirmPhone: {

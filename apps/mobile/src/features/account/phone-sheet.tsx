@@ -1,15 +1,10 @@
-import { twoStepPhoneSchema } from "@fingerpost/rules/accounts";
 import { Button, Sheet, Stack, Text, TextField } from "@fingerpost/ui";
-import { zodResolver } from "@hookform/resolvers/zod";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactNode } from "react";
-import { useController, useForm } from "react-hook-form";
+import { type ReactNode, useState } from "react";
 
 import { useApi } from "../../lib/api";
+import { errorMessage } from "../../lib/show-error";
 import { askForCode, CodeForm } from "../auth/code-form";
-import { inputProps } from "../pages/input-props";
-
-const resolver = zodResolver(twoStepPhoneSchema);
 
 export function PhoneSheet({
   hasPhone,
@@ -19,11 +14,13 @@ export function PhoneSheet({
   onClose: () => void;
 }): ReactNode {
   const api = useApi();
-  const { control, handleSubmit } = useForm({ resolver, defaultValues: { phone: "" } });
-  const phone = useController({ control, name: "phone" });
-  const add = useMutation({ mutationFn: (body: { phone: string }) => api.addPhone({ body }) });
+  const [phone, setPhone] = useState("");
+  const add = useMutation({
+    mutationFn: () => api.addPhone({ body: { phone } }),
+    meta: { inlineError: true },
+  });
   const remove = useMutation({ mutationFn: () => api.removePhone(), onSuccess: onClose });
-  const submit = (): void => void handleSubmit((body) => add.mutate(body))();
+  const submit = (): void => add.mutate();
 
   if (add.data) {
     return (
@@ -40,11 +37,13 @@ export function PhoneSheet({
     <Sheet open title="Get codes by text" onRequestClose={onClose}>
       <Text tone="muted">You will need this phone to sign in, and to reset your password.</Text>
       <TextField
-        {...inputProps(phone)}
         autoFocus
         kind="phone"
         label="Phone number"
         hint="With its country code, like +91 98765 43210."
+        error={add.error ? errorMessage(add.error) : undefined}
+        value={phone}
+        onChangeText={setPhone}
         onSubmitEditing={submit}
       />
       <Stack gap="xs">

@@ -62,14 +62,16 @@ export function ProviderButtons({ waysIn, onStep }: Props): ReactNode {
           </Stack>
         </Row>
       )}
-      {!!attempt.failure && <Banner tone="danger" message={attempt.failure} />}
+      {!attempt.isOffline && !!attempt.failure && (
+        <Banner tone="danger" message={attempt.failure} />
+      )}
       {offers.map((offer) => (
         <Button
           key={offer.provider}
           variant="secondary"
           label={`Continue with ${PROVIDER_NAMES[offer.provider]}`}
           leading={<ProviderLogo provider={offer.provider} />}
-          disabled={attempt.isPending}
+          disabled={attempt.isPending || attempt.isOffline}
           onPress={() => attempt.start(offer)}
         />
       ))}

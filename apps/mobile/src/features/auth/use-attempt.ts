@@ -1,31 +1,32 @@
-import { ApiError, UNREACHABLE } from "@fingerpost/contract/errors";
-import { onlineManager, useMutation } from "@tanstack/react-query";
+import { useMutation } from "@tanstack/react-query";
 
+import { useOnline } from "../../lib/online";
 import { errorMessage } from "../../lib/show-error";
 
 interface Attempt<Input> {
   start: (input: Input) => void;
   reset: () => void;
   isPending: boolean;
+  isOffline: boolean;
+  /** Why the last try failed, or why none can be made. */
   failure: string | undefined;
 }
 
-/** One step of signing in, run once at a time, with its failure in words for the form to show. */
+/** One step of signing in, run once at a time. */
 export function useAttempt<Input>(run: (input: Input) => Promise<void>): Attempt<Input> {
+  const isOffline = !useOnline();
   const { mutate, reset, isPending, error } = useMutation({
-    async mutationFn(input: Input) {
-      if (!onlineManager.isOnline())
-        throw new ApiError(UNREACHABLE, "offline", "Connect to sign in");
-      await run(input);
-    },
+    mutationFn: run,
     meta: { inlineError: true },
   });
+  const refusal = error ? errorMessage(error) : undefined;
   return {
     start(input) {
-      if (!isPending) mutate(input);
+      if (!isPending && !isOffline) mutate(input);
     },
     reset,
     isPending,
-    failure: error ? errorMessage(error) : undefined,
+    isOffline,
+    failure: isOffline ? "Connect to sign in" : refusal,
   };
 }

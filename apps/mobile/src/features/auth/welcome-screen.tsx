@@ -17,7 +17,7 @@ export function WelcomeScreen(): ReactNode {
         </Row>
         {!isWide && <Picture />}
         <Headline
-          title="One link that points the way"
+          title="One link that points&nbsp;the&nbsp;way"
           lead="Put your links, shop and sign-ups on one page. Then learn which order earns the taps."
         />
         {isWide && <WaysIn />}

@@ -69,8 +69,11 @@ export function Landscape({ width, height }: { width: number; height: number }):
           opacity={0.22}
         />
       )}
-      <Path fill={hills[0]} d="M-600-70Q-300-150-110-96T90-104 600-90V0H-600z" />
-      <Path fill={hills[1]} d="M-600-40Q-220-100-60-68T220-78 600-50V0H-600z" />
+      <Path
+        fill={hills[0]}
+        d="M-600-80C-400-130-260-126-150-100S-10-84 70-104 280-130 600-80V0H-600z"
+      />
+      <Path fill={hills[1]} d="M-600-40C-340-90-200-84-90-68S60-54 140-66 380-84 600-50V0H-600z" />
       <Path fill={hills[2]} d="M-600-10Q-200-30-60-48T260-20 600-20V0H-600z" />
       <Path
         fill={lane}

@@ -5,7 +5,7 @@ import Svg, { Path } from "react-native-svg";
 
 const ARM_HEIGHT = 44;
 const TIP_WIDTH = 22;
-const POST = "#fff7ea";
+const POST = "#ffd48a";
 
 interface ArmProps {
   icon: IconName;
@@ -34,12 +34,11 @@ const ARMS: ArmProps[] = [
 function Arm({ icon, label, share, top, points, tilt, leads }: ArmProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const backgroundColor = colors.card;
   const tip =
     points === "right" ? "M0 0h2l19 20q2 2 0 4L2 44H0z" : "M22 0h-2L1 20q-2 2 0 4l19 20h2z";
   return (
     <View style={[styles.arm, styles[points], { top, transform: [{ rotate: `${tilt}deg` }] }]}>
-      <View style={[styles.board, styles[`${points}Board`], { backgroundColor }]}>
+      <View style={[styles.board, styles[`${points}Board`]]}>
         <Icon name={icon} tone="accent" />
         <Text variant="label" allowFontScaling={false}>
           {label}
@@ -54,7 +53,7 @@ function Arm({ icon, label, share, top, points, tilt, leads }: ArmProps): ReactN
         </Text>
       </View>
       <Svg width={TIP_WIDTH} height={ARM_HEIGHT}>
-        <Path d={tip} fill={backgroundColor} />
+        <Path d={tip} fill={colors.card} />
       </Svg>
     </View>
   );
@@ -77,7 +76,7 @@ export function Signpost(): ReactNode {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const useStyles = makeStyles(({ colors }) => ({
   post: {
     position: "absolute",
     top: 40,
@@ -103,9 +102,9 @@ const useStyles = makeStyles(() => ({
     gap: 8,
     height: ARM_HEIGHT,
     marginHorizontal: -1,
-    boxShadow: "0 10px 14px -8px #0a123380",
+    backgroundColor: colors.card,
   },
   rightBoard: { paddingLeft: 12, borderTopLeftRadius: 10, borderBottomLeftRadius: 10 },
   leftBoard: { paddingRight: 14, borderTopRightRadius: 10, borderBottomRightRadius: 10 },
-  tag: { position: "absolute", top: 36, left: 196, transform: [{ rotate: "-4deg" }] },
+  tag: { position: "absolute", top: 33, left: 192, transform: [{ rotate: "-4deg" }] },
 }));
