@@ -32,8 +32,12 @@ export function planAt({ plan, planExpiresAt }: Subscription, now: Date): PlanId
   return planExpiresAt !== null && new Date(planExpiresAt) <= now ? "free" : plan;
 }
 
+export function planRank(plan: PlanId): number {
+  return PLAN_IDS.indexOf(plan);
+}
+
 export function hasFeature(plan: PlanId, feature: Feature): boolean {
-  return PLAN_IDS.indexOf(plan) >= PLAN_IDS.indexOf(FEATURES[feature].from);
+  return planRank(plan) >= planRank(FEATURES[feature].from);
 }
 
 /** Why a plan can't use a feature, or null when it can. */
@@ -55,9 +59,34 @@ export function allowanceRefusal(plan: PlanId, allowance: Allowance, used: numbe
   return `The ${name} plan allows ${countOf(allowed, ...ALLOWANCE_WORDS[allowance])}.`;
 }
 
+/** All that a plan allows, in words. */
+export function planBenefits(plan: PlanId): string[] {
+  const allowances = Object.entries(ALLOWANCE_WORDS).map(([allowance, [one, many]]) => {
+    const allowed = PLANS[plan][allowance as Allowance];
+    return allowed === Infinity ? `Unlimited ${many}` : countOf(allowed, one, many);
+  });
+  const features = Object.values(FEATURES).filter(({ from }) => planRank(plan) >= planRank(from));
+  return [...allowances, ...features.map(({ name }) => name)];
+}
+
 /** A refusal as told to a member whose own plan is not the one in question. */
 export function askOwner(refusal: string, ownerEmail: string): string {
   return `${refusal} Ask ${ownerEmail} to upgrade.`;
 }
 
 export const PAGE_FULL = `A page holds up to ${countOf(MAX_BLOCKS_PER_PAGE, "block")}.`;
+
+export type PaidPlanId = Exclude<PlanId, "free">;
+export const PAID_PLAN_IDS = PLAN_IDS.filter((plan) => plan !== "free");
+
+export const STORE_IDS = ["apple", "google"] as const;
+export type StoreId = (typeof STORE_IDS)[number];
+export const STORE_NAMES: Record<StoreId, string> = {
+  apple: "the App Store",
+  google: "Google Play",
+};
+
+/** In both stores a product's id is `fingerpost.<plan>`, alone or with more after a dot. */
+export function planOfProduct(productId: string): PaidPlanId | undefined {
+  return PAID_PLAN_IDS.find((plan) => `${productId}.`.startsWith(`fingerpost.${plan}.`));
+}

@@ -1,9 +1,23 @@
-import type { SettingsOf } from "../settings-shape";
+import { type Assistant, chatAssistant } from "@fingerpost/providers/assistant";
+import * as z from "zod";
 
-export const assistSettings = {};
+import { allOrNone, type SettingsOf } from "../settings-shape";
 
-export interface AssistServices {}
+export const assistSettings = {
+  AI_URL: z
+    .url({ protocol: /^https?$/, error: "must be an address like http://localhost:8080/v1" })
+    .optional(),
+  AI_MODEL: z.string().optional(),
+  AI_KEY: z.string().optional(),
+};
 
-export function assistServices(_settings: SettingsOf<typeof assistSettings>): AssistServices {
-  return {};
+export interface AssistServices {
+  assistant?: Assistant;
+}
+
+export function assistServices(settings: SettingsOf<typeof assistSettings>): AssistServices {
+  const set = allOrNone(settings, ["AI_URL", "AI_MODEL"]);
+  return {
+    assistant: set && chatAssistant({ url: set.AI_URL, model: set.AI_MODEL, key: settings.AI_KEY }),
+  };
 }

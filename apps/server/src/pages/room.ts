@@ -1,5 +1,4 @@
 import type { Queries } from "@fingerpost/database/connection";
-import { users } from "@fingerpost/database/schema/accounts";
 import { blocks, pages } from "@fingerpost/database/schema/pages";
 import { type BlockType, TYPES_FOR_SALE } from "@fingerpost/rules/block-types";
 import { MAX_BLOCKS_PER_PAGE } from "@fingerpost/rules/limits";
@@ -8,12 +7,13 @@ import { and, count, eq, inArray, type SQL, sql } from "drizzle-orm";
 
 import type { Member } from "../http/guard";
 import { enforcePlan } from "../http/plan-limits";
-import { invalid, notFound } from "../http/refusals";
+import { invalid } from "../http/refusals";
 import { onPage } from "./load";
+import { lockAccount } from "./versions";
 
 /**
  * Why the account has no room for one more page among those that meet `counted`, or null. It locks
- * the account, so racing requests take turns; take this lock before a page's.
+ * the account, so racing requests take turns.
  */
 export async function pageRefusal(
   transaction: Queries,
@@ -21,12 +21,7 @@ export async function pageRefusal(
   now: Date,
   counted?: SQL,
 ): Promise<string | null> {
-  const [owner] = await transaction
-    .select({ plan: users.plan, planExpiresAt: users.planExpiresAt })
-    .from(users)
-    .where(eq(users.id, ownerId))
-    .for("no key update");
-  if (!owner) throw notFound("Account");
+  const owner = await lockAccount(transaction, ownerId);
   const used = await transaction.$count(pages, and(eq(pages.ownerId, ownerId), counted));
   return allowanceRefusal(planAt(owner, now), "pages", used);
 }

@@ -1,9 +1,22 @@
 import type { Queries } from "@fingerpost/database/connection";
+import { users } from "@fingerpost/database/schema/accounts";
 import { pages } from "@fingerpost/database/schema/pages";
 import { eq, sql } from "drizzle-orm";
 
+import type { UserRow } from "../accounts/users";
 import { notFound } from "../http/refusals";
 import type { PageRow } from "./rows";
+
+/** Makes changes to an account's plan and its number of pages take turns. Take it before a page's. */
+export async function lockAccount(transaction: Queries, userId: string): Promise<UserRow> {
+  const [row] = await transaction
+    .select()
+    .from(users)
+    .where(eq(users.id, userId))
+    .for("no key update");
+  if (!row) throw notFound("Account");
+  return row;
+}
 
 /** Makes writers to one page take turns until the transaction ends. Visits don't wait for it. */
 export async function lockPage(transaction: Queries, pageId: string): Promise<PageRow> {
