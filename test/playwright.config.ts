@@ -4,7 +4,7 @@ import { PHONE } from "./support/browser-app";
 import { chromiumOptions } from "./support/chromium";
 
 export default defineConfig({
-  testDir: "browser",
+  testMatch: "{browser,production}/*.spec.ts",
   workers: 2,
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -12,7 +12,11 @@ async function serve(): Promise<void> {
   const services = { ...productionServices(settings), browserAppDirectory };
   const server = createServer({ settings, services });
   await server.start();
-  stopOnSignal(server.stop);
+  stopOnSignal(() => {
+    // Or a connection that is busy now would stay open after its answer, and hold up the end.
+    server.app.server.keepAliveTimeout = 1;
+    return server.stop();
+  });
 }
 
 await serve().catch(exitOnStartError);
