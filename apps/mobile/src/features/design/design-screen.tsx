@@ -7,6 +7,7 @@ import { usePage, useSyncStatus } from "../../lib/edits/use-page";
 import { usePageId } from "../../lib/page-id";
 import { QueryView } from "../../lib/query-view";
 import { goToPages } from "../editor/editor-frame";
+import { History } from "../editor/history";
 import { SyncBanners } from "../editor/sync-notices";
 import { describeSync } from "../editor/wording";
 import { PhoneStudio } from "./phone-studio";
@@ -25,6 +26,7 @@ function Studio({ page }: { page: Page }): ReactNode {
       subtitle={status.replace(/^./, (first) => first.toUpperCase())}
       onBack={goToPages}
       scroll={isWide}
+      actions={<History pageId={page.id} />}
       banner={<SyncBanners page={page} onReview={() => router.navigate(`/pages/${page.id}`)} />}
       footer={isWide && isTrying && <TrialBanner page={page} designer={designer} />}
     >
