@@ -7,7 +7,7 @@ import { uploadDrawing } from "./pictures";
 import type { Sample } from "./sample";
 
 /** For the first links, in order. */
-const THUMBNAILS = [DRAWINGS.glazes, DRAWINGS.wheel, DRAWINGS.kiln];
+const THUMBNAILS = [DRAWINGS.glazes, DRAWINGS.wheel, DRAWINGS.kiln, DRAWINGS.seconds];
 
 const PROFILES = [
   { network: "instagram", handle: "example.kiln" },

@@ -92,7 +92,7 @@ export const DRAWINGS = {
     640,
     640,
     ["#f4ead9", "#e0cbab"],
-    [table(480, "#c9a680"), pot("vase", CELADON, 320, 550, 1.45)],
+    [table(480, "#c9a680"), pot("vase", CELADON, 320, 520, 1.3)],
   ),
   wheel: scene(
     640,
@@ -114,6 +114,12 @@ export const DRAWINGS = {
       pot("bottle", COBALT, 245, 570),
       pot("cup", OAT, 410, 580, 1.15),
     ],
+  ),
+  seconds: scene(
+    640,
+    640,
+    ["#dfe6d3", "#b4c2a3"],
+    [table(440, "#8c9c7a"), pot("cup", COBALT, 220, 475, 1.7), pot("cup", OCHRE, 430, 505, 1.4)],
   ),
   glazeBook: scene(640, 640, CELADON, [
     `<rect x="150" y="90" width="350" height="460" rx="12" fill="#fbf3e4"/>`,

@@ -4,11 +4,26 @@ import { View } from "react-native";
 
 const RING_PT = 2;
 
-export function Options(props: { label: string; columns: number; children: ReactNode }): ReactNode {
+/** The room that a phone of 390 points leaves for choices. */
+const PHONE_ROOM_PT = 366;
+
+interface OptionsProps {
+  label: string;
+  /** On a phone. More room brings more columns, not larger pictures. */
+  columns: number;
+  children: ReactNode;
+}
+
+export function Options({ label, columns, children }: OptionsProps): ReactNode {
+  const [room, setRoom] = useState(PHONE_ROOM_PT);
   return (
-    <View role="radiogroup" aria-label={props.label}>
-      <Grid columns={props.columns} gap="xs">
-        {props.children}
+    <View
+      role="radiogroup"
+      aria-label={label}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width || room)}
+    >
+      <Grid columns={Math.max(columns, Math.floor((columns * room) / PHONE_ROOM_PT))} gap="xs">
+        {children}
       </Grid>
     </View>
   );
@@ -61,7 +76,6 @@ export function Option({
         <Text
           variant="caption"
           align="center"
-          lines={1}
           tone={selected ? "accent" : "default"}
           weight={selected ? "semibold" : "regular"}
         >

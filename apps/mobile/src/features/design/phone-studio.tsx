@@ -17,12 +17,9 @@ export function PhoneStudio({ page, designer }: { page: Page; designer: Designer
   return (
     <>
       {/* The banner takes its room from the preview, so no choice moves from under a finger. */}
-      <View style={styles.stage}>
-        <View style={styles.window}>
-          <PreviewWindow page={page} />
-        </View>
+      <PreviewWindow page={page}>
         <TrialBanner page={page} designer={designer} />
-      </View>
+      </PreviewWindow>
       <Stack grow>
         <View role="tablist" aria-label="Part of the design" style={styles.tabs}>
           {SECTIONS.map((section) => (
@@ -52,8 +49,6 @@ export function PhoneStudio({ page, designer }: { page: Page; designer: Designer
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  stage: { flex: 1, gap: space.sm, padding: space.md, backgroundColor: colors.recessed },
-  window: { flex: 1, alignSelf: "center", width: "64%" },
   tabs: { flexDirection: "row", borderBottomWidth: 1, borderBottomColor: colors.border },
   tab: {
     flexGrow: 1,

@@ -11,7 +11,7 @@ import { Specimen } from "./specimen";
 import type { Designer } from "./use-design";
 
 const THEMES_OWN = { background: DEFAULT_DESIGN.background };
-const LETTERS_PT = 22;
+const LETTERS_PT = 20;
 
 function ThemeSwatch({ id }: { id: ThemeId }): ReactNode {
   const theme = THEMES[id];
@@ -45,7 +45,7 @@ export function ThemeOptions({
           <Option
             key={theme}
             name={THEMES[theme].name}
-            shape={0.72}
+            shape={0.82}
             selected={theme === shown.theme}
             onPress={() => choose(hasOwnFont ? { theme } : { theme, font: THEMES[theme].font })}
           >
@@ -64,6 +64,6 @@ export function ThemeOptions({
 }
 
 const styles = StyleSheet.create({
-  page: { position: "absolute", inset: 0, gap: 5, padding: "12%", paddingTop: space.xs },
-  title: { flex: 4, alignItems: "center", justifyContent: "center" },
+  page: { position: "absolute", inset: 0, gap: space.xs, padding: "12%", paddingTop: space.xs },
+  title: { flex: 8, alignItems: "center", justifyContent: "center" },
 });

@@ -1,11 +1,11 @@
-import { useIsWide } from "@fingerpost/ui";
+import { radius, useIsWide } from "@fingerpost/ui";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePage } from "../../lib/edits/use-page";
 import { PreviewWindow } from "./preview-window";
 
-const STRIP_HEIGHT_PT = 132;
+const STRIP_HEIGHT_PT = 168;
 
 /** The part of the page that a form is changing, for the top of its sheet on a phone. */
 export function DraftPreview({ pageId }: { pageId: string }): ReactNode {
@@ -18,4 +18,6 @@ export function DraftPreview({ pageId }: { pageId: string }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ strip: { height: STRIP_HEIGHT_PT } });
+const styles = StyleSheet.create({
+  strip: { height: STRIP_HEIGHT_PT, overflow: "hidden", borderRadius: radius.card },
+});
