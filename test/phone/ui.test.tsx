@@ -20,15 +20,6 @@ import {
 import type { ReactElement } from "react";
 import { Modal, Platform } from "react-native";
 
-jest.mock("@react-native-community/datetimepicker", () => {
-  const { View } = require("react-native");
-  return {
-    __esModule: true,
-    default: (props: object) => <View testID="picker" {...props} />,
-    DateTimePickerAndroid: { open: jest.fn() },
-  };
-});
-
 const show = (element: ReactElement) => renderAsync(element, { wrapper: UiProvider });
 
 const sheet = (open: boolean) => (
@@ -46,13 +37,13 @@ async function pick(moment: Date) {
     await userEvent.press(screen.getByRole("button", { name: "Done" }));
     return zones;
   }
-  const dialogs = jest.mocked(DateTimePickerAndroid.open).mock;
+  const dialogs = jest.mocked(DateTimePickerAndroid.open).mock.calls;
   for (const mode of ["date", "time"]) {
-    const [dialog] = dialogs.lastCall!;
+    const [dialog] = dialogs.at(-1)!;
     expect(dialog.mode).toBe(mode);
     dialog.onValueChange!({} as never, moment);
   }
-  return dialogs.calls.map(([dialog]) => dialog.timeZoneName);
+  return dialogs.map(([dialog]) => dialog.timeZoneName);
 }
 
 test("a moment is shown and picked by the clock of the given zone", async () => {
