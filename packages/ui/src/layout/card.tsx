@@ -10,6 +10,7 @@ type CardProps = {
   padding?: Space;
   gap?: Space;
   tone?: Tone;
+  grow?: boolean;
   onPress?: () => void;
   /** What a screen reader calls the card. */
   label?: string;
@@ -20,6 +21,7 @@ export function Card({
   padding = "lg",
   gap = "md",
   tone,
+  grow,
   onPress,
   label,
   ...rest
@@ -28,6 +30,7 @@ export function Card({
   const styles = useStyles();
   const style = [
     styles.card,
+    grow && styles.grow,
     { padding: space[padding], gap: space[gap] },
     tone && { backgroundColor: washColor(theme, tone) },
   ];
@@ -52,5 +55,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.card,
     overflow: "hidden",
   },
+  grow: { flexGrow: 1 },
   hover: { borderColor: colors.outline },
 }));

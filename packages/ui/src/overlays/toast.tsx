@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, Easing, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
 import { create } from "zustand";
@@ -8,11 +8,18 @@ import { TONE_ICONS } from "../display/banner";
 import { Icon } from "../display/icon";
 import { Text } from "../display/text";
 import { Stack } from "../layout/stack";
+import { useReducedMotion } from "../platform/use-reduced-motion";
 import { makeStyles, oppositeOf, ThemeContext, useTheme } from "../theme/theme";
-import { radius, space } from "../theme/tokens";
+import { DURATION_MS, radius, space } from "../theme/tokens";
 
 const SHOWN_MS = { plain: 4000, withAction: 8000 };
 const CLEAR_OF_FOOTER_PT = 140;
+const SLIDE = {
+  type: "timing",
+  duration: DURATION_MS.base,
+  easing: Easing.out(Easing.cubic),
+} as const;
+const APPEAR = { type: "timing", duration: 0 } as const;
 
 type Notice = { message: string; tone?: "success" | "danger"; action?: Action };
 
@@ -34,6 +41,7 @@ const config: ToastConfig = {
 
 export function ToastHost({ position }: { position: "top" | "bottom" }): ReactNode {
   const insets = useSafeAreaInsets();
+  const animation = useReducedMotion() ? APPEAR : SLIDE;
   const { notice, endsAt } = useToast();
 
   useEffect(() => {
@@ -50,6 +58,7 @@ export function ToastHost({ position }: { position: "top" | "bottom" }): ReactNo
     <ThemeContext value={oppositeOf(useTheme())}>
       <Toast
         config={config}
+        animationConfig={animation}
         position={position}
         topOffset={insets.top + space.sm}
         bottomOffset={insets.bottom + CLEAR_OF_FOOTER_PT}
