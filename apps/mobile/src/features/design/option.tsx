@@ -1,5 +1,5 @@
 import { Grid, Icon, makeStyles, radius, space, Tappable, Text } from "@fingerpost/ui";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 const RING_PT = 2;

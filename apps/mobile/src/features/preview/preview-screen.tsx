@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { usePage } from "../../lib/edits/use-page";
+import { goBack } from "../../lib/go-back";
 import { usePageId } from "../../lib/page-id";
 import { QueryView } from "../../lib/query-view";
 import { AsOf } from "./as-of";
@@ -20,7 +21,7 @@ export function PreviewScreen(): ReactNode {
       title="Preview"
       width="full"
       scroll={false}
-      onBack={() => (router.canGoBack() ? router.back() : router.replace(`/pages/${pageId}`))}
+      onBack={() => goBack(`/pages/${pageId}`)}
       actions={<LayerSwitch view={view} />}
     >
       <QueryView query={query} skeleton={<PreviewSkeleton />}>
