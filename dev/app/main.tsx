@@ -7,6 +7,7 @@ import type { AppServices } from "@fingerpost/mobile/src/lib/services";
 import { App } from "@fingerpost/mobile/src/root";
 import { registerRootComponent } from "expo";
 
+import { standInBilling } from "./billing";
 import { standInIdentity } from "./identity";
 
 declare global {
@@ -20,6 +21,7 @@ const services: AppServices = {
   apiUrl,
   createTransport: httpTransport,
   identity: standInIdentity(apiUrl),
+  billing: standInBilling(apiUrl),
 };
 
 registerRootComponent(() => <App services={services} />);
