@@ -8,9 +8,10 @@ import { SAMPLE_SLUG, TEST_LOGINS } from "../seed/logins";
 import { startDevServer } from "../server/start";
 import { readPort, readReach } from "./options";
 
-function printDirections(serverUrl: string, appUrl: string | undefined): void {
+function printDirections(serverUrl: string, appUrl: string | undefined, lan: boolean): void {
   const rows = {
     ...(appUrl && { App: appUrl }),
+    ...(appUrl && lan && { "Expo Go": appUrl.replace("http:", "exp:") }),
     Server: serverUrl,
     "Sample page": `${serverUrl}/${SAMPLE_SLUG}`,
     Mailbox: `${serverUrl}/dev/mailbox`,
@@ -42,7 +43,7 @@ async function serve(): Promise<void> {
   });
   await seedOnce(server);
   stopOnSignal(server.stop);
-  printDirections(server.context.settings.PUBLIC_URL, process.env.APP_URL);
+  printDirections(server.context.settings.PUBLIC_URL, process.env.APP_URL, lan);
 }
 
 await serve().catch(exitOnStartError);

@@ -11,7 +11,12 @@ import { DEV_DATABASE_URL, ensureDatabase } from "../server/database";
 import { readPort, readReach } from "./options";
 
 /** Expo's CLI then needs no account, network or answer to a prompt. */
-const QUIET_EXPO = { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1", BROWSER: "none" };
+const QUIET_EXPO = {
+  EXPO_OFFLINE: "1",
+  EXPO_NO_TELEMETRY: "1",
+  EXPO_UNSTABLE_HEADLESS: "1",
+  BROWSER: "none",
+};
 
 function run(command: string, args: string[], environment: NodeJS.ProcessEnv): ChildProcess {
   return spawn(command, args, {
@@ -33,8 +38,6 @@ async function develop(): Promise<void> {
     run("tsx", [...watch, ...process.argv.slice(2)], { APP_URL: `http://${hostname}:${appPort}` }),
     run("expo", ["start", "--web", lan ? "--lan" : "--localhost", "--port", String(appPort)], {
       ...QUIET_EXPO,
-      // Without a phone to scan it, Expo's QR code and debugger window are only in the way.
-      EXPO_UNSTABLE_HEADLESS: lan ? "0" : "1",
       EXPO_PUBLIC_API_URL: `http://${hostname}:${port}`,
     }),
   ];
