@@ -1,9 +1,13 @@
-import type { VisitServices } from "@fingerpost/server/visits/services";
+import { type VisitServices, visitServices } from "@fingerpost/server/visits/services";
 
 import type { StandIn, StandInOptions } from "./stand-in";
 
-export interface VisitStandIn extends StandIn<VisitServices> {}
+export type VisitStandIn = StandIn<VisitServices>;
 
+/** The real services, except that a headless browser counts as a person. */
 export async function startVisitStandIn(_options: StandInOptions): Promise<VisitStandIn> {
-  return { services: {} };
+  const real = visitServices({});
+  return {
+    services: { ...real, isBot: (agent) => real.isBot(agent.replace("HeadlessChrome", "Chrome")) },
+  };
 }

@@ -191,6 +191,54 @@ CREATE TABLE "memberships" (
 	CONSTRAINT "memberships_pageId_inviteEmail_unique" UNIQUE("page_id","invite_email")
 );
 --> statement-breakpoint
+CREATE TABLE "arrangements" (
+	"id" text PRIMARY KEY NOT NULL,
+	"page_id" uuid NOT NULL,
+	"block_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"page_id" uuid NOT NULL,
+	"block_id" uuid,
+	"kind" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"source" text NOT NULL,
+	"country" text
+);
+--> statement-breakpoint
+CREATE TABLE "moves" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "moves_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"page_id" uuid NOT NULL,
+	"block_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"day" date NOT NULL,
+	"from" integer NOT NULL,
+	"to" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "totals" (
+	"page_id" uuid NOT NULL,
+	"metric" text COLLATE "C" NOT NULL,
+	"subject" text COLLATE "C" NOT NULL,
+	"day" date NOT NULL,
+	"detail" text COLLATE "C" NOT NULL,
+	"count" integer NOT NULL,
+	CONSTRAINT "totals_page_id_metric_subject_day_detail_pk" PRIMARY KEY("page_id","metric","subject","day","detail")
+);
+--> statement-breakpoint
+CREATE TABLE "visitors" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"viewed_at" timestamp (3) with time zone,
+	"day" date NOT NULL,
+	"arrangement" text NOT NULL,
+	"last_move" text NOT NULL,
+	"source" text NOT NULL,
+	"depth" integer NOT NULL,
+	"tapped" uuid[] NOT NULL,
+	"former_depth" integer DEFAULT 0 NOT NULL,
+	"was_first_tap" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "form_versions" ADD CONSTRAINT "form_versions_block_id_blocks_id_fk" FOREIGN KEY ("block_id") REFERENCES "public"."blocks"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -210,6 +258,10 @@ ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" F
 ALTER TABLE "payment_accounts" ADD CONSTRAINT "payment_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "arrangements" ADD CONSTRAINT "arrangements_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moves" ADD CONSTRAINT "moves_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "totals" ADD CONSTRAINT "totals_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "challenges_email_index" ON "challenges" USING btree ("email");--> statement-breakpoint
 CREATE INDEX "logins_user_id_index" ON "logins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -225,4 +277,8 @@ CREATE INDEX "slug_holds_owner_id_index" ON "slug_holds" USING btree ("owner_id"
 CREATE INDEX "slug_holds_page_id_index" ON "slug_holds" USING btree ("page_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at");--> statement-breakpoint
-CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "arrangements_page_id_index" ON "arrangements" USING btree ("page_id");--> statement-breakpoint
+CREATE INDEX "events_page_id_index" ON "events" USING btree ("page_id");--> statement-breakpoint
+CREATE INDEX "moves_page_id_id_index" ON "moves" USING btree ("page_id","id");--> statement-breakpoint
+CREATE INDEX "moves_block_id_index" ON "moves" USING btree ("block_id");

@@ -5,3 +5,6 @@ export function instant(): PgTimestampBuilderInitial<""> {
 }
 
 export const bytes = customType<{ data: Buffer }>({ dataType: () => "bytea" });
+
+/** Text that is only a key. Comparing bytes is several times faster than comparing by language. */
+export const bytewiseText = customType<{ data: string }>({ dataType: () => 'text COLLATE "C"' });

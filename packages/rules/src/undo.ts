@@ -1,5 +1,6 @@
 import { blockIdsOf, type Edit } from "./edits";
 import type { Block, BlockChanges, Page } from "./page";
+import { byPlace } from "./places";
 
 /** What `record` holds for each key of `changes`, with null for a key that it lacks. */
 function formerValues<Changes extends object>(record: object, changes: Changes): Changes {
@@ -36,7 +37,10 @@ export function undoingEdits(page: Page, edits: readonly Edit[]): Edit[] {
         return block ? undoingChange(block, edit.changes) : [];
       }
       case "moveBlocks": {
-        const moved = blockIdsOf(edit).flatMap((id) => blocks.get(id) ?? []);
+        const moved = blockIdsOf(edit)
+          .flatMap((id) => blocks.get(id) ?? [])
+          .sort(byPlace);
+        if ("order" in edit.move) return { ...edit, move: { order: moved.map(({ id }) => id) } };
         const places = Object.fromEntries(moved.map(({ id, place }) => [id, place]));
         return { kind: "moveBlocks", move: { places } };
       }

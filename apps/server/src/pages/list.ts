@@ -17,7 +17,7 @@ export async function listPages(context: Context, userId: string): Promise<PageS
     context,
     sql`${eq(pages.ownerId, userId)} or ${inArray(pages.id, [...roles.keys()])}`,
   );
-  const trends = await recentViews(context, found);
+  const trends = await recentViews(context.db, found, context.now());
 
   return found.map((page) => {
     const trend = trends.get(page.id) ?? [];

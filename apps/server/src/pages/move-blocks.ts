@@ -24,7 +24,7 @@ export function moveBlocks(
   const isNamed = inArray(blocks.id, byList ? [] : Object.keys(move.places));
 
   return context.db.transaction(async (transaction) => {
-    await lockPage(transaction, pageId);
+    const page = await lockPage(transaction, pageId);
     const now = context.now();
     const rows = await transaction
       .select({
@@ -47,7 +47,7 @@ export function moveBlocks(
       where ${blocks.id} = moved.id and ${inArray(blocks.id, idsOf(moved))}`);
     await raiseVersion(transaction, { pageId });
     const after = idsOf(inOrder(present, moved));
-    await recordMoves(transaction, { pageId, now, before, after, placed: idsOf(moved), byList });
+    await recordMoves(transaction, { page, now, before, after, placed: idsOf(moved), byList });
     return after;
   });
 }

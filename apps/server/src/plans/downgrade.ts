@@ -24,7 +24,7 @@ export async function downgrade(
 ): Promise<void> {
   const owned = await findPages(context, eq(pages.ownerId, account.id), transaction);
   const live = owned.filter((page) => page.status === "published");
-  const trends = await recentViews(context, live);
+  const trends = await recentViews(transaction, live, context.now());
   const viewsOf = ({ id }: { id: string }): number =>
     (trends.get(id) ?? []).reduce((sum, views) => sum + views, 0);
   const unpublished = live.sort((a, b) => viewsOf(b) - viewsOf(a)).splice(PLANS[plan].pages);

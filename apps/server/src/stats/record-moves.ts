@@ -1,7 +1,17 @@
 import type { Queries } from "@fingerpost/database/connection";
+import { moves } from "@fingerpost/database/schema/visits";
+import { localDay } from "@fingerpost/rules/stats/days";
+import { unmoved } from "@fingerpost/rules/stats/moves";
+import { MINUTE_MS } from "@fingerpost/rules/time";
+import { and, gt, inArray } from "drizzle-orm";
+
+import type { PageRow } from "../pages/rows";
+
+/** Moves of one block this close together are one move, or none if it ends where it began. */
+const SETTLING_MS = MINUTE_MS;
 
 interface Reordering {
-  pageId: string;
+  page: PageRow;
   now: Date;
   /** The page's block ids in order, hidden ones included. */
   before: string[];
@@ -12,4 +22,41 @@ interface Reordering {
   byList: boolean;
 }
 
-export async function recordMoves(_db: Queries, _reordering: Reordering): Promise<void> {}
+export async function recordMoves(
+  db: Queries,
+  { page, now, before, after, placed, byList }: Reordering,
+): Promise<void> {
+  if (page.status === "draft") return;
+  const named = new Set(placed);
+  const shifted = byList
+    ? unmoved(
+        before.filter((id) => named.has(id)),
+        after,
+      )
+    : new Set();
+  const moved = before.flatMap((blockId, from) =>
+    named.has(blockId) && !shifted.has(blockId) && after[from] !== blockId
+      ? { blockId, from, to: after.indexOf(blockId) }
+      : [],
+  );
+  if (moved.length === 0) return;
+
+  const unsettled = await db
+    .delete(moves)
+    .where(
+      and(
+        inArray(
+          moves.blockId,
+          moved.map(({ blockId }) => blockId),
+        ),
+        gt(moves.at, new Date(now.getTime() - SETTLING_MS)),
+      ),
+    )
+    .returning();
+  const starts = new Map(unsettled.map(({ blockId, from }) => [blockId, from]));
+  const when = { pageId: page.id, at: now, day: localDay(now, page.timeZone) };
+  const rows = moved
+    .map((move) => ({ ...when, ...move, from: starts.get(move.blockId) ?? move.from }))
+    .filter(({ from, to }) => from !== to);
+  if (rows.length > 0) await db.insert(moves).values(rows);
+}
