@@ -16,6 +16,7 @@ import { type ReactNode, useState } from "react";
 import { QueryView } from "../../lib/query-view";
 import { serverNow } from "../../lib/server-clock";
 import { useUser } from "../../lib/session";
+import { PlanNotice } from "../plan/plan-notice";
 import { NewPageSheet } from "./new-page-sheet";
 import { PageCard } from "./page-card";
 import { usePages } from "./queries";
@@ -59,6 +60,7 @@ export function PagesScreen(): ReactNode {
       }
       footer={!isWide && newPageButton}
     >
+      <PlanNotice />
       <QueryView query={pages} skeleton={<Skeleton shape="card" count={2} />}>
         {(list) =>
           list.length > 0 ? (
