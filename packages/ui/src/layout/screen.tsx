@@ -1,5 +1,5 @@
 import { createContext, use, useRef, useState, type ReactNode } from "react";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useIsWide } from "../platform/use-is-wide";
 import { makeStyles } from "../theme/theme";
@@ -7,6 +7,9 @@ import { space } from "../theme/tokens";
 import { Header, type HeaderProps } from "./header";
 
 const MAX_WIDTH_PT = { narrow: 440, regular: 680, wide: 1040, full: undefined };
+
+// In a browser, content without any control can only be scrolled by keys if it takes the focus.
+const SCROLLS_BY_KEYS = Platform.select({ web: { tabIndex: 0 as const } });
 
 /** True above a tab bar, which keeps clear of the home bar itself. */
 export const AboveTabBar = createContext(false);
@@ -65,6 +68,7 @@ export function Screen({
         </View>
         {scroll ? (
           <ScrollView
+            {...SCROLLS_BY_KEYS}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[column, styles.content, centered && styles.centered]}
             refreshControl={
