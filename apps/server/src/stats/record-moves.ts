@@ -11,7 +11,7 @@ import type { PageRow } from "../pages/rows";
 const SETTLING_MS = MINUTE_MS;
 
 interface Reordering {
-  page: PageRow;
+  page: Pick<PageRow, "id" | "status" | "timeZone">;
   now: Date;
   /** The page's block ids in order, hidden ones included. */
   before: string[];

@@ -1,0 +1,1 @@
+export { BlockStatsScreen as default } from "../../../../../features/stats/block-stats-screen";

@@ -1,0 +1,47 @@
+import type { BlockRow } from "@fingerpost/contract/routes/stats";
+import { Card, Row, Segmented, Tappable, Text } from "@fingerpost/ui";
+import { type ReactNode, useState } from "react";
+
+import { LongList } from "./long-list";
+import { ShareRow } from "./share-row";
+import { tapsLine } from "./use-block-taps";
+import { STATE_LABELS } from "./wording";
+
+const ORDERS = [
+  { value: "taps", label: "Most tapped" },
+  { value: "page", label: "Page order" },
+];
+
+interface Props {
+  blocks: BlockRow[];
+  onOpen(blockId: string): void;
+}
+
+export function BlocksCard({ blocks, onOpen }: Props): ReactNode {
+  const [order, setOrder] = useState("taps");
+  const byTaps = [...blocks].sort((a, b) => b.taps - a.taps);
+  const most = byTaps[0]?.taps ?? 0;
+
+  return (
+    <Card label="Blocks" gap="xs">
+      <Row justify="between" gap="sm" wrap>
+        <Text variant="label" heading={2}>
+          Blocks
+        </Text>
+        {blocks.length > 1 && <Segmented compact label="Order" options={ORDERS} value={order} onChange={setOrder} />}
+      </Row>
+      {blocks.length === 0 && <Text tone="muted">Add a link, and its taps will show here.</Text>}
+      <LongList items={order === "taps" ? byTaps : blocks} first={20}>
+        {(block) => (
+          <Tappable
+            key={block.blockId}
+            aria-label={[block.title, STATE_LABELS[block.state], tapsLine(block)].filter(Boolean).join(", ")}
+            onPress={() => onOpen(block.blockId)}
+          >
+            <ShareRow name={block.title} tag={STATE_LABELS[block.state]} count={block.taps} rate={block.clickThroughRate} most={most} />
+          </Tappable>
+        )}
+      </LongList>
+    </Card>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Page } from "@fingerpost/rules/page";
+import { askOwner, featureRefusal, FEATURES, PLANS } from "@fingerpost/rules/plans";
+import { Button, Group, ListRow } from "@fingerpost/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { useUser } from "../../lib/session";
+import { openLink } from "../share/open-link";
+import { type Ranking, RankingCard } from "./ranking-card";
+
+interface Props {
+  page: Page;
+  stats: { sources?: Ranking; countries?: Ranking };
+}
+
+/** Sources and countries, or the plan that shows them. */
+export function Origins({ page, stats: { sources, countries } }: Props): ReactNode {
+  const isOwner = useUser().id === page.ownerId;
+  if (sources && countries) {
+    return (
+      <>
+        <RankingCard title="Sources" ranking={sources} />
+        <RankingCard
+          title="Countries"
+          ranking={countries}
+          note={
+            <Button
+              variant="quiet"
+              size="sm"
+              label="Data by DB-IP"
+              onPress={() => void openLink("https://db-ip.com")}
+            />
+          }
+        />
+      </>
+    );
+  }
+
+  const { name, from } = FEATURES.advancedInsights;
+  const need = `${PLANS[from].name} shows where visitors come from.`;
+  const reason = featureRefusal(page.plan, "advancedInsights");
+  return (
+    <Group>
+      <ListRow
+        icon="lock"
+        title={name}
+        subtitle={isOwner ? need : askOwner(need, page.ownerEmail)}
+        onPress={
+          isOwner ? () => router.navigate({ pathname: "/plan", params: { reason } }) : undefined
+        }
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,84 @@
+import type { PageStats } from "@fingerpost/contract/routes/stats";
+import { countChange, formatRate, percentage, rateChange } from "@fingerpost/rules/stats/rates";
+import { countOf } from "@fingerpost/rules/text";
+import { Row, Screen, Skeleton, Stat } from "@fingerpost/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+
+import { usePage } from "../../lib/edits/use-page";
+import { usePageId } from "../../lib/page-id";
+import { QueryView } from "../../lib/query-view";
+import { BlocksCard } from "./blocks-card";
+import { ChartCard } from "./chart/chart-card";
+import { ExportButton } from "./export-button";
+import { NoVisits } from "./no-visits";
+import { Notes } from "./notes";
+import { Origins } from "./origins";
+import { usePageStats } from "./queries";
+import { RangePicker, useRange } from "./range-picker";
+import { figure, OVER_100_PERCENT } from "./wording";
+
+function Totals({ stats: { views, taps, previous } }: { stats: PageStats }): ReactNode {
+  const rate = percentage(taps, views);
+  const rateBefore = percentage(previous.taps, previous.views);
+  return (
+    <>
+      <Row gap="sm" wrap>
+        <Stat
+          label="Page views"
+          value={figure(views)}
+          change={countChange(views, previous.views)}
+        />
+        <Stat label="Taps" value={figure(taps)} change={countChange(taps, previous.taps)} />
+        <Stat
+          label="Click-through"
+          value={formatRate(rate)}
+          change={rateChange(rate, rateBefore, Math.min(views, previous.views))}
+        />
+      </Row>
+      {rate > 100 && <Notes lines={[OVER_100_PERCENT]} />}
+    </>
+  );
+}
+
+function footnotes({ allTime, notCounted, days }: PageStats, timeZone: string): string[] {
+  return [
+    `All time: ${countOf(allTime.views, "view")}, ${countOf(allTime.taps, "tap")}`,
+    `Not counted: ${countOf(notCounted.bots, "bot")}, ${countOf(notCounted.repeats, "repeat view")}`,
+    `Changes are against the ${days.length} days before. Days follow ${timeZone.replaceAll("_", " ")} time.`,
+  ];
+}
+
+export function StatsScreen(): ReactNode {
+  const pageId = usePageId();
+  const range = useRange();
+  const { data: page } = usePage(pageId);
+  const query = usePageStats(pageId, range);
+
+  return (
+    <Screen
+      title="Stats"
+      onBack={() => router.dismissTo("/")}
+      banner={<RangePicker query={query} />}
+      actions={page && query.data && <ExportButton slug={page.slug} stats={query.data} />}
+    >
+      <QueryView query={query} skeleton={<Skeleton shape="chart" count={3} />}>
+        {(stats) => (
+          <>
+            {page && stats.allTime.views === 0 && <NoVisits page={page} />}
+            <Totals stats={stats} />
+            {stats.allTime.views > 0 && (
+              <ChartCard title="Visits" days={stats.days} series={["views", "taps"]} />
+            )}
+            <BlocksCard
+              blocks={stats.blocks}
+              onOpen={(blockId) => router.push(`/pages/${pageId}/blocks/${blockId}?range=${range}`)}
+            />
+            {page && <Origins page={page} stats={stats} />}
+            {page && <Notes lines={footnotes(stats, page.timeZone)} />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
