@@ -17,6 +17,8 @@ export interface DevOptions {
   standIns?: StandIns;
   /** Where the browser app runs, when this server does not serve it. */
   appOrigins?: (string | RegExp)[];
+  /** Adds more routes. */
+  routes?: (app: Server["app"]) => void;
 }
 
 export interface DevServer extends Omit<Server, "start"> {
@@ -55,6 +57,7 @@ export async function startDevServer(options: DevOptions): Promise<DevServer> {
       maxAge: 7200,
     });
   }
+  options.routes?.(server.app);
   for (const standIn of Object.values(standIns)) {
     server.app.register(async (scope) => standIn.routes?.(scope, server.context));
   }

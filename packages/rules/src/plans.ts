@@ -59,14 +59,21 @@ export function allowanceRefusal(plan: PlanId, allowance: Allowance, used: numbe
   return `The ${name} plan allows ${countOf(allowed, ...ALLOWANCE_WORDS[allowance])}.`;
 }
 
-/** All that a plan allows, in words. */
-export function planBenefits(plan: PlanId): string[] {
+function allBenefits(plan: PlanId): string[] {
   const allowances = Object.entries(ALLOWANCE_WORDS).map(([allowance, [one, many]]) => {
     const allowed = PLANS[plan][allowance as Allowance];
     return allowed === Infinity ? `Unlimited ${many}` : countOf(allowed, one, many);
   });
   const features = Object.values(FEATURES).filter(({ from }) => planRank(plan) >= planRank(from));
   return [...allowances, ...features.map(({ name }) => name)];
+}
+
+/** What a plan allows, in words, building on the plan below it. */
+export function planBenefits(plan: PlanId): string[] {
+  const below = PLAN_IDS[planRank(plan) - 1];
+  if (!below) return allBenefits(plan);
+  const added = allBenefits(plan).filter((benefit) => !allBenefits(below).includes(benefit));
+  return [`Everything in ${PLANS[below].name}`, ...added];
 }
 
 /** A refusal as told to a member whose own plan is not the one in question. */

@@ -1,6 +1,5 @@
 import { planBenefits, type PlanId, planRank, PLANS } from "@fingerpost/rules/plans";
 import { Card, Icon, Pill, Row, Stack, Text } from "@fingerpost/ui";
-import { format } from "date-fns/format";
 import type { ReactNode } from "react";
 
 import { useUser } from "../../lib/session";
@@ -18,10 +17,7 @@ export function PlanCard({ plan, offers, billing }: Props): ReactNode {
   const { name } = PLANS[plan];
   const isCurrent = plan === user.plan;
   const prices = offers.map(({ price, period }) => `${price} a ${period}`).join(" or ");
-  const terms = [
-    plan === "free" ? "No charge" : prices,
-    isCurrent && user.planExpiresAt && `Paid until ${format(user.planExpiresAt, "d MMMM yyyy")}`,
-  ].filter(Boolean);
+  const terms = plan === "free" && billing ? "No charge" : prices;
 
   return (
     <Card gap="md" grow>
@@ -32,7 +28,7 @@ export function PlanCard({ plan, offers, billing }: Props): ReactNode {
           </Text>
           {isCurrent && <Pill label="Your plan" tone="accent" />}
         </Row>
-        {terms.length > 0 && <Text tone="muted">{terms.join("\n")}</Text>}
+        {!!terms && <Text tone="muted">{terms}</Text>}
       </Stack>
       <Stack gap="sm" grow role="list">
         {planBenefits(plan).map((benefit) => (

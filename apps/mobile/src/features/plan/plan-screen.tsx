@@ -1,5 +1,6 @@
-import { PLAN_IDS, planOfProduct } from "@fingerpost/rules/plans";
+import { PLAN_IDS, planOfProduct, PLANS } from "@fingerpost/rules/plans";
 import { Banner, Grid, Screen, Spinner, Stack, Text, useIsWide } from "@fingerpost/ui";
+import { format } from "date-fns/format";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 
@@ -16,15 +17,21 @@ import { RestoreButton } from "./store-buttons";
 export function PlanScreen(): ReactNode {
   const { reason } = useLocalSearchParams<{ reason?: string }>();
   const { billing } = useServices();
-  const { plan: current } = useUser();
+  const { plan: current, planExpiresAt } = useUser();
   const [planWhenOpened] = useState(current);
   const { data: offers, isError, isLoading, refetch } = useOffers(billing);
   const isOnline = useOnline();
   const isWide = useIsWide();
   if (useOnlyEdits()) return <Redirect href="/account" />;
 
+  const until = planExpiresAt ? `, paid until ${format(planExpiresAt, "d MMM yyyy")}` : "";
   return (
-    <Screen title="Plan" width="wide" onBack={() => goBack("/account")}>
+    <Screen
+      title="Plan"
+      subtitle={`You're on ${PLANS[current].name}${until}`}
+      width="wide"
+      onBack={() => goBack("/account")}
+    >
       {!!reason && current === planWhenOpened && (
         <Banner tone="accent" icon="crown" message={reason} />
       )}
