@@ -1,6 +1,7 @@
 // `npm run dev:server`: the server with its stand-ins and sample data.
 
 import { exitOnStartError, stopOnSignal } from "@fingerpost/server/process";
+import type { FastifyInstance } from "fastify";
 
 import { requireFreePort } from "../ports";
 import { seedOnce } from "../seed";
@@ -8,7 +9,17 @@ import { SAMPLE_SLUG, TEST_LOGINS } from "../seed/logins";
 import { startDevServer } from "../server/start";
 import { readPort, readReach } from "./options";
 
-function printDirections(serverUrl: string, appUrl: string | undefined, lan: boolean): void {
+/** Set by `npm run dev`, which runs the app beside this server. */
+const appUrl = process.env.APP_URL;
+
+/** Mail links to the app at /app, where production serves it. */
+function forwardToApp(app: FastifyInstance): void {
+  for (const path of appUrl ? ["/", "/app", "/app/*"] : []) {
+    app.get(path, ({ url }, reply) => reply.redirect(appUrl + url.replace(/^\/app/, "")));
+  }
+}
+
+function printDirections(serverUrl: string, lan: boolean): void {
   const rows = {
     ...(appUrl && { App: appUrl }),
     ...(appUrl && lan && { "Expo Go": appUrl.replace("http:", "exp:") }),
@@ -37,13 +48,14 @@ async function serve(): Promise<void> {
       ...Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)),
       HOST: lan ? "0.0.0.0" : "localhost",
     },
+    routes: forwardToApp,
     appOrigins: ["localhost", "127.0.0.1", hostname].map(
       (host) => new RegExp(`^http://${host.replaceAll(".", "\\.")}:\\d+$`),
     ),
   });
   await seedOnce(server);
   stopOnSignal(server.stop);
-  printDirections(server.context.settings.PUBLIC_URL, process.env.APP_URL, lan);
+  printDirections(server.context.settings.PUBLIC_URL, lan);
 }
 
 await serve().catch(exitOnStartError);

@@ -6,6 +6,7 @@ import path from "node:path";
 import { promisify } from "node:util";
 
 import { findFreePort } from "@fingerpost/dev/ports";
+import pg from "pg";
 
 import { uniqueName } from "../support/server";
 
@@ -47,8 +48,13 @@ export async function startCluster() {
     "-N",
   ]);
   await start();
+  const databaseUrl = `postgres://fingerpost@127.0.0.1:${port}/postgres`;
   return {
-    databaseUrl: `postgres://fingerpost@127.0.0.1:${port}/postgres`,
+    databaseUrl,
+    async query(statement: string) {
+      const pool = new pg.Pool({ connectionString: databaseUrl });
+      await pool.query(statement).finally(() => pool.end());
+    },
     start,
     crash,
     async remove() {
