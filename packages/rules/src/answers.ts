@@ -2,21 +2,15 @@ import { parsePhoneNumberFromString } from "libphonenumber-js";
 import * as z from "zod";
 
 import { type FormField, MAX_ANSWER_CHARACTERS } from "./blocks/form";
+import { withAsciiDigits } from "./digits";
 import { emailSchema, paragraphSchema } from "./text";
 
 /** Answers by field key. A field left empty has no entry. */
 export type Answers = Record<string, string>;
 
-// Each script's digits run from a code point that ends in 0, or in 6 for those of India.
-function asciiDigit(digit: string): string {
-  const code = digit.charCodeAt(0);
-  return String((code >= 0x966 && code <= 0xdef ? code - 6 : code) % 16);
-}
-
 /** E.164 when a country code is given. Otherwise the digits alone: the country is not guessed. */
 function readPhone(typed: string): string | undefined {
-  const compact = typed
-    .replace(/(?=\p{Nd})[\u0660-\u0ED9\uFF10-\uFF19]/gu, asciiDigit)
+  const compact = withAsciiDigits(typed)
     .replace(/^tel:|[\s()./\p{Pd}\p{Cf}]/giu, "")
     .replace(/^(00|＋)/, "+");
   if (!/^\+?\d{6,16}$/.test(compact)) return undefined;

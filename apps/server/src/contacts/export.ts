@@ -54,7 +54,7 @@ async function readBatch(db: Queries, filter: ContactFilter, last?: Row): Promis
     select id, block_id as "blockId", "values",
       to_char(created_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "createdAt"
     from ${submissions}
-    where ${following(filter, last)}
+    where ${following(filter, last && [last.createdAt, last.id])}
     order by ${NEWEST_FIRST}
     limit ${BATCH_ROWS}`);
   return rows;

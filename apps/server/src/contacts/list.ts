@@ -3,24 +3,16 @@ import type { Queries } from "@fingerpost/database/connection";
 import { formVersions, submissions } from "@fingerpost/database/schema/contacts";
 import { blocks } from "@fingerpost/database/schema/pages";
 import type { Contact } from "@fingerpost/rules/contacts";
-import { idSchema } from "@fingerpost/rules/ids";
-import { instantSchema } from "@fingerpost/rules/time";
 import { and, eq, getTableColumns, not, or, type SQL, sql } from "drizzle-orm";
-import * as z from "zod";
 
-import { invalid } from "../http/refusals";
-
-const PAGE_SIZE = 50;
+import { onePage, type Position, readCursor, ROWS_TO_READ } from "../http/cursor";
 
 export interface ContactFilter {
   pageId: string;
   blockId?: string;
 }
 
-type Position = Pick<Contact, "createdAt" | "id">;
-
 const blockTitle = sql<string>`${blocks.config} ->> 'title'`;
-const positionSchema = z.object({ createdAt: instantSchema, id: idSchema });
 
 export const NEWEST_FIRST = sql`${submissions.createdAt} desc, ${submissions.id} desc`;
 export const IN_PAGE_ORDER = [sql`${blocks.place} collate "C"`, blocks.id];
@@ -30,7 +22,7 @@ export function following({ pageId, blockId }: ContactFilter, last?: Position): 
   return and(
     eq(submissions.pageId, pageId),
     blockId ? eq(submissions.blockId, blockId) : undefined,
-    last && sql`(${submissions.createdAt}, ${submissions.id}) < (${last.createdAt}, ${last.id})`,
+    last && sql`(${submissions.createdAt}, ${submissions.id}) < ${last}`,
   );
 }
 
@@ -57,23 +49,14 @@ export async function findContacts(
   return rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
-function positionOf(cursor: string): Position {
-  const [createdAt, id] = cursor.split("_");
-  const { data } = positionSchema.safeParse({ createdAt, id });
-  if (!data) throw invalid("cursor", "Use a cursor from an earlier answer");
-  return data;
-}
-
 export async function listContacts(
   db: Queries,
   filter: ContactFilter,
   cursor?: string,
 ): Promise<{ contacts: Contact[]; nextCursor: string | null }> {
-  const condition = following(filter, cursor ? positionOf(cursor) : undefined);
-  const found = await findContacts(db, condition, PAGE_SIZE + 1);
-  const contacts = found.slice(0, PAGE_SIZE);
-  const last = found.length > PAGE_SIZE && contacts.at(-1);
-  return { contacts, nextCursor: last ? `${last.createdAt}_${last.id}` : null };
+  const read = await findContacts(db, following(filter, readCursor(cursor)), ROWS_TO_READ);
+  const [contacts, nextCursor] = onePage(read, ({ createdAt, id }) => [createdAt, id]);
+  return { contacts, nextCursor };
 }
 
 export function listForms(db: Queries, pageId: string): Promise<ContactForm[]> {

@@ -1,28 +1,32 @@
-import { sendError } from "../http/errors";
+import { submissionFrom } from "@fingerpost/rules/posted-form";
+
+import { acceptFormPosts, blockAddressSchema, isFormPost } from "../http/form-posts";
 import type { Module } from "../module";
+import { sendNotFound, sendPageAgain } from "../public-page/send";
 import { exportContacts } from "./export";
-import { acceptFormPosts, isFormPost, redirectToThanks, sendRefusedPost } from "./form-posts";
 import { deleteContact, listContacts, listForms } from "./list";
 import { submitForm } from "./submit";
 
 export const contactsModule: Module = {
   routes({ on, app }, context) {
     const { db } = context;
-    acceptFormPosts(app, context);
 
     on(
       "submitForm",
       async ({ body, request, reply }) => {
         const id = await submitForm(context, body);
-        return isFormPost(request) ? redirectToThanks(reply, body) : { id };
+        if (!isFormPost(request)) return { id };
+        // A redirect, so that reloading the thank-you sends nothing again.
+        return reply.redirect(`/submissions/${body.pageId}/${body.blockId}#${body.blockId}`, 303);
       },
-      {
-        errorHandler: (error, request, reply) =>
-          isFormPost(request)
-            ? sendRefusedPost(context, error, reply)
-            : sendError(error, request, reply),
-      },
+      acceptFormPosts(app, context, submissionFrom),
     );
+    app.get("/submissions/:pageId/:blockId", async (request, reply) => {
+      const form = blockAddressSchema.safeParse(request.params).data;
+      if (!form) return sendNotFound(reply);
+      return sendPageAgain(context, reply, form.pageId, { ...form, values: {}, done: true });
+    });
+
     on("listContacts", ({ member: { pageId }, query: { blockId, cursor } }) =>
       listContacts(db, { pageId, blockId }, cursor),
     );

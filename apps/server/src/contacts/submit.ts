@@ -41,8 +41,8 @@ export async function submitForm(context: Context, submission: Submission): Prom
   const { id = randomUUID(), pageId, blockId } = submission;
   if (submission.remark) return id;
 
-  const live = await findLiveBlock(context, submission, ["form"]);
-  if (!live) throw formClosed();
+  const live = await findLiveBlock(context, blockId, ["form"]);
+  if (live?.page.id !== pageId) throw formClosed();
   const { fields } = live.block.config;
   const values = checkedAnswers(fields, submission.values);
   const email = emailAmong(fields, values);

@@ -3,19 +3,11 @@ import { idSchema } from "@fingerpost/rules/ids";
 import { urlSchema } from "@fingerpost/rules/urls";
 import * as z from "zod";
 
+import { omissible } from "../omissible";
 import { defineRoutes } from "../route";
 
-/** An empty value, as in `?blockId=&cursor=`, means the same as none. */
-function omissible(schema: z.ZodString): z.ZodType<string | undefined, string | null | undefined> {
-  return z
-    .string()
-    .nullish()
-    .transform((text) => text || undefined)
-    .pipe(schema.optional());
-}
-
 const submissionSchema = z.object({
-  id: omissible(idSchema).optional(),
+  id: omissible(idSchema),
   pageId: idSchema,
   blockId: idSchema,
   values: z.record(z.string(), z.unknown()),
@@ -24,7 +16,7 @@ const submissionSchema = z.object({
 });
 export type Submission = z.output<typeof submissionSchema>;
 
-const filterSchema = z.object({ blockId: omissible(idSchema).optional() });
+const filterSchema = z.object({ blockId: omissible(idSchema) });
 
 const contactFormSchema = z.object({ id: idSchema, title: z.string(), deleted: z.boolean() });
 export type ContactForm = z.output<typeof contactFormSchema>;
@@ -50,7 +42,7 @@ export const contactRoutes = defineRoutes({
     path: "/pages/:id/contacts",
     summary: "Submissions, newest first",
     access: "edit",
-    query: filterSchema.extend({ cursor: omissible(z.string()).optional() }),
+    query: filterSchema.extend({ cursor: omissible(z.string()) }),
     response: z.object({ contacts: z.array(contactSchema), nextCursor: z.string().nullable() }),
   },
   listContactForms: {

@@ -1,21 +1,12 @@
-import * as z from "zod";
-
-import { pictureUrlSchema } from "../media";
-import { lineSchema } from "../text";
 import { urlSchema } from "../urls";
 import { defineBlock } from "./definition";
+import { itemSchema, shownItem } from "./product";
 
 export const paidLinkBlock = defineBlock({
-  schema: z.object({
-    name: lineSchema({ label: "Name" }),
-    amountMinor: z.int().positive(),
-    currency: z.string(),
-    imageUrl: pictureUrlSchema.nullish(),
-    url: urlSchema,
-  }),
+  schema: itemSchema.safeExtend({ url: urlSchema }),
   title: (config) => config.name,
   tappable: () => true,
-  shown: ({ name, amountMinor, currency, imageUrl }) => ({ name, amountMinor, currency, imageUrl }),
+  shown: shownItem,
   takesPayment: () => true,
   forSale: true,
 });

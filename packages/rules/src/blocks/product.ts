@@ -1,19 +1,35 @@
 import * as z from "zod";
 
+import { currencySchema } from "../currencies";
+import { MAX_TEXT_CHARACTERS } from "../limits";
 import { pictureUrlSchema } from "../media";
-import { lineSchema } from "../text";
+import { amountSchema, checkAmount } from "../money";
+import { lineSchema, paragraphSchema } from "../text";
 import { defineBlock } from "./definition";
 
-export const productBlock = defineBlock({
-  schema: z.object({
+/** The public part of a product or a paid link. */
+export const itemSchema = z
+  .object({
     name: lineSchema({ label: "Name" }),
-    amountMinor: z.int().positive(),
-    currency: z.string(),
+    amountMinor: amountSchema,
+    currency: currencySchema,
     imageUrl: pictureUrlSchema.nullish(),
+  })
+  .superRefine((price, context) => checkAmount(price, "Price", ["amountMinor"], context));
+type Item = z.output<typeof itemSchema>;
+
+export function shownItem({ name, amountMinor, currency, imageUrl }: Item): Item {
+  return { name, amountMinor, currency, imageUrl };
+}
+
+export const productBlock = defineBlock({
+  schema: itemSchema.safeExtend({
+    /** For the buyer, after paying. */
+    note: paragraphSchema({ label: "Note", max: MAX_TEXT_CHARACTERS, mayBeEmpty: true }).nullish(),
   }),
   title: (config) => config.name,
   tappable: () => true,
-  shown: ({ name, amountMinor, currency, imageUrl }) => ({ name, amountMinor, currency, imageUrl }),
+  shown: shownItem,
   takesPayment: () => true,
   forSale: true,
 });

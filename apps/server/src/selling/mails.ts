@@ -1,0 +1,93 @@
+import type { Mail } from "@fingerpost/providers/mail/mailer";
+import { formatMoney } from "@fingerpost/rules/money";
+import { formatBookedTime } from "@fingerpost/rules/slots";
+
+import { calendarFile } from "./calendar";
+import type { Sale } from "./sale";
+
+type Lines = (string | false | null | undefined)[];
+
+/** A subject, an opening line, and what follows the sale's facts. */
+type Words = [subject: string, opening: string, ...more: Lines];
+
+function compose(
+  sale: Sale,
+  timeZone = "UTC",
+  [subject, opening, ...more]: Words,
+): Omit<Mail, "to"> {
+  const { order, booking } = sale;
+  const facts: Lines = [
+    sale.name,
+    booking && formatBookedTime(booking, timeZone),
+    order && formatMoney(order),
+  ];
+  const paragraphs: Lines = [
+    order?.isTest && "This is a test order. No real money was paid.",
+    opening,
+    facts.filter(Boolean).join("\n"),
+    ...more,
+  ];
+  return {
+    subject: `${order?.isTest ? "[Test] " : ""}${subject}: ${sale.name}`,
+    text: paragraphs.filter(Boolean).join("\n\n"),
+  };
+}
+
+function toBuyer(sale: Sale, words: Words): Mail[] {
+  const link = `Your ${sale.order ? "receipt" : "booking"}: ${sale.receiptUrl}`;
+  return [{ to: sale.buyerEmail, ...compose(sale, sale.booking?.timeZone, [...words, link]) }];
+}
+
+function toSeller(sale: Sale, words: Words): Mail[] {
+  const { sellerEmail: to, buyerEmail: replyTo, page } = sale;
+  return to ? [{ to, replyTo, ...compose(sale, page?.timeZone, words) }] : [];
+}
+
+function buyerOf({ booking, buyerEmail }: Sale): string {
+  return booking ? `${booking.name} (${buyerEmail})` : buyerEmail;
+}
+
+export function confirmedMails(sale: Sale): Mail[] {
+  const { order, booking, pageTitle } = sale;
+  if (booking) {
+    return [
+      ...toBuyer(sale, ["Booked", `Your booking with ${pageTitle} is confirmed.`]),
+      ...toSeller(sale, ["New booking", `${buyerOf(sale)} booked on ${pageTitle}.`]),
+    ].map((mail) => ({ ...mail, attachments: [calendarFile(sale, booking)] }));
+  }
+  // Anyone can pay a test order, so what it would deliver goes to the seller alone.
+  const { delivery, isTest } = order ?? {};
+  const withheld = isTest && delivery && `A real buyer would now get:\n${delivery}`;
+  return [
+    ...toBuyer(sale, [
+      "Receipt",
+      `Thank you. ${pageTitle} has received your payment.`,
+      !isTest && delivery,
+    ]),
+    ...toSeller(sale, ["New payment", `${buyerOf(sale)} paid on ${pageTitle}.`, withheld]),
+  ];
+}
+
+export function cancelledMails(sale: Sale): Mail[] {
+  return toBuyer(sale, [
+    "Cancelled",
+    `${sale.pageTitle} has cancelled your booking.`,
+    sale.order && "Your payment is being refunded in full.",
+  ]);
+}
+
+export function tooLateMails(sale: Sale): Mail[] {
+  const outcome = "arrived when the time was no longer free, so it is being refunded in full.";
+  return [
+    ...toBuyer(sale, ["Not booked", `Your payment to ${sale.pageTitle} ${outcome}`]),
+    ...toSeller(sale, ["Late payment", `A payment from ${buyerOf(sale)} ${outcome}`]),
+  ];
+}
+
+export function keysFailedMail(to: string): Mail {
+  return {
+    to,
+    subject: "Your Razorpay keys have stopped working",
+    text: "Razorpay no longer accepts the keys that you gave Fingerpost, so your paid blocks are hidden from visitors.\n\nTo show them again, enter new keys under Account, then Payments.",
+  };
+}
