@@ -68,7 +68,7 @@ export async function confirmBooking(
   return claimSlot(transaction, { ...booking, status: "confirmed", heldUntil: null }, now);
 }
 
-/** Without `heldUntil`, no late payment brings the booking back. */
+/** Frees a booking's slot. Given a null `heldUntil`, no late payment brings the booking back. */
 export async function releaseBooking(
   transaction: Queries,
   { id, pageId, heldUntil }: BookingRow,

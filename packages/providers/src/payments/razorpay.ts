@@ -100,7 +100,7 @@ export function razorpay(baseURL = "https://api.razorpay.com/v1"): PaymentProvid
     },
 
     async cancelLink(keys, id) {
-      const request = { method: "POST", url: `/payment_links/${id}/cancel` };
+      const request = { method: "POST", url: `/payment_links/${id}/cancel`, data: {} };
       await call(keys, z.object({}), request).catch((error: PaymentError) => {
         if (error.kind !== "refused") throw error;
       });

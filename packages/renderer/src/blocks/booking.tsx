@@ -1,7 +1,18 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
+import { bookingPrice } from "@fingerpost/rules/blocks/booking";
+import { formatMoney } from "@fingerpost/rules/money";
+import {
+  formatDuration,
+  formatSlot,
+  freeSlots,
+  HOLD_MINUTES,
+  zoneName,
+} from "@fingerpost/rules/slots";
 import type { VNode } from "preact";
 
+import { Checkout, CHECKOUT_NEEDS, controlOf } from "../parts/checkout";
+import { Choices } from "../parts/choices";
 import { Disclosure } from "../parts/disclosure";
 import { Face } from "../parts/face";
 import { Field } from "../parts/field";
@@ -9,28 +20,58 @@ import { Notice } from "../parts/notice";
 import type { BlockProps, BlockView } from "../scene";
 
 function Booking(block: BlockProps<"booking">): VNode {
-  const { id, config, attempt } = block;
+  const { config, scene, attempt } = block;
+  const money = bookingPrice(config);
+  const price = money && formatMoney(money);
+  const detail = `${formatDuration(config.durationMinutes)} · ${price ?? "Free"}`;
+  const face = <Face block={block} title={config.title} detail={detail} action="Book" />;
+  const options = freeSlots(config, scene.now, scene.taken).map((value) => ({
+    value,
+    label: formatSlot(value, scene.timeZone, scene.now),
+  }));
+
+  if (options.length === 0) {
+    return (
+      <Disclosure open={Boolean(attempt)} face={face}>
+        <Notice tone={attempt ? "error" : "info"}>
+          {attempt && "That wasn’t booked. "}No times are free right now.
+        </Notice>
+      </Disclosure>
+    );
+  }
   return (
-    <Disclosure open={Boolean(attempt)} face={<Face block={block} title={config.title} />}>
-      <form class="stack" method="post" action={`/bookings#${id}`}>
-        <input type="hidden" name="blockId" value={id} />
-        <Field
-          id={`${id}-email`}
-          label="E-mail"
-          name="email"
-          type="email"
+    <Checkout
+      block={block}
+      face={face}
+      path="/bookings"
+      button={price ? `Book and pay ${price}` : "Book this time"}
+      note={
+        price
+          ? `The time is held for ${HOLD_MINUTES} minutes while you pay on Razorpay’s page.`
+          : "You get a confirmation by e-mail."
+      }
+    >
+      <div class="slots">
+        <Choices
+          {...controlOf(block, "slotStart")}
+          legend={
+            <>
+              Time <span class="hint">({zoneName(scene.timeZone)})</span>
+            </>
+          }
+          options={options}
           required
-          value={attempt?.values.email}
         />
-        <Notice tone="error">{attempt?.error?.message}</Notice>
-        <button class="button">Continue</button>
-      </form>
-    </Disclosure>
+        <input type="hidden" name="timeZone" />
+      </div>
+      <Field {...controlOf(block, "name")} label="Name" autocomplete="name" required />
+    </Checkout>
   );
 }
 
 export const bookingView: BlockView<"booking"> = {
   View: Booking,
-  styles: ["styles/controls"],
-  leadsToPayment: true,
+  ...CHECKOUT_NEEDS,
+  styles: [...CHECKOUT_NEEDS.styles, "blocks/booking"],
+  scripts: [...CHECKOUT_NEEDS.scripts, "blocks/booking"],
 };

@@ -1,39 +1,23 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
+import { formatMoney } from "@fingerpost/rules/money";
 import type { VNode } from "preact";
 
-import { Disclosure } from "../parts/disclosure";
+import { Checkout, CHECKOUT_NEEDS } from "../parts/checkout";
 import { Face } from "../parts/face";
-import { Field } from "../parts/field";
-import { Notice } from "../parts/notice";
 import type { BlockProps, BlockView } from "../scene";
 
-function Product(block: BlockProps<"product">): VNode {
-  const { id, config, attempt } = block;
+function Item(block: BlockProps<"product" | "paidLink">): VNode {
+  const { name, imageUrl } = block.config;
+  const price = formatMoney(block.config);
   return (
-    <Disclosure
-      open={Boolean(attempt)}
-      face={<Face block={block} title={config.name} imageUrl={config.imageUrl} action="Buy" />}
-    >
-      <form class="stack" method="post" action={`/orders#${id}`}>
-        <input type="hidden" name="blockId" value={id} />
-        <Field
-          id={`${id}-email`}
-          label="E-mail"
-          name="email"
-          type="email"
-          required
-          value={attempt?.values.email}
-        />
-        <Notice tone="error">{attempt?.error?.message}</Notice>
-        <button class="button">Continue</button>
-      </form>
-    </Disclosure>
+    <Checkout
+      block={block}
+      face={<Face block={block} title={name} detail={price} imageUrl={imageUrl} action="Buy" />}
+      path="/orders"
+      button={`Pay ${price}`}
+    />
   );
 }
 
-export const productView: BlockView<"product"> = {
-  View: Product,
-  styles: ["styles/controls"],
-  leadsToPayment: true,
-};
+export const productView: BlockView<"product" | "paidLink"> = { View: Item, ...CHECKOUT_NEEDS };

@@ -1,36 +1,49 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
+import { formatAmount, formatMoney } from "@fingerpost/rules/money";
 import type { VNode } from "preact";
 
-import { Disclosure } from "../parts/disclosure";
+import { Checkout, CHECKOUT_NEEDS, controlOf } from "../parts/checkout";
+import { Choices } from "../parts/choices";
 import { Face } from "../parts/face";
 import { Field } from "../parts/field";
-import { Notice } from "../parts/notice";
 import type { BlockProps, BlockView } from "../scene";
 
 function Tip(block: BlockProps<"tip">): VNode {
-  const { id, config, attempt } = block;
+  const { title, currency, amountsMinor } = block.config;
+  const options = amountsMinor.map((amountMinor) => ({
+    value: formatAmount({ amountMinor, currency }),
+    label: formatMoney({ amountMinor, currency }),
+  }));
+  const [first] = options;
   return (
-    <Disclosure open={Boolean(attempt)} face={<Face block={block} title={config.title} />}>
-      <form class="stack" method="post" action={`/orders#${id}`}>
-        <input type="hidden" name="blockId" value={id} />
-        <Field
-          id={`${id}-email`}
-          label="E-mail"
-          name="email"
-          type="email"
-          required
-          value={attempt?.values.email}
+    <Checkout
+      block={block}
+      face={<Face block={block} title={title} action="Tip" />}
+      path="/orders"
+      button="Send a tip"
+    >
+      {first && (
+        <Choices
+          legend="Amount"
+          name="suggested"
+          options={options}
+          value={block.attempt?.values.suggested ?? first.value}
         />
-        <Notice tone="error">{attempt?.error?.message}</Notice>
-        <button class="button">Continue</button>
-      </form>
-    </Disclosure>
+      )}
+      <Field
+        {...controlOf(block, "amount")}
+        label={first ? "Or your own amount" : "Amount"}
+        hint={`(${currency})`}
+        inputmode="decimal"
+        required={!first}
+      />
+    </Checkout>
   );
 }
 
 export const tipView: BlockView<"tip"> = {
   View: Tip,
-  styles: ["styles/controls"],
-  leadsToPayment: true,
+  ...CHECKOUT_NEEDS,
+  scripts: [...CHECKOUT_NEEDS.scripts, "blocks/tip"],
 };

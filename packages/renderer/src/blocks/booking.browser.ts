@@ -1,0 +1,19 @@
+// One cached page serves everyone, in the page's own zone. This puts its slots in the visitor's.
+const visitorZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+function localSlot(start: Date): string {
+  const [weekday, month, , year] = start.toDateString().split(" ");
+  const otherYear = start.getFullYear() === new Date().getFullYear() ? "" : ` ${year}`;
+  return `${weekday} ${start.getDate()} ${month}${otherYear}, ${start.toTimeString().slice(0, 5)}`;
+}
+
+if (visitorZone) {
+  for (const input of document.querySelectorAll<HTMLInputElement>(".slots input")) {
+    const label = input.nextElementSibling;
+    if (label) label.textContent = localSlot(new Date(input.value));
+    else input.value = visitorZone;
+  }
+  for (const hint of document.querySelectorAll(".slots .hint")) {
+    hint.textContent = `(${visitorZone.replace(/_/g, " ")})`;
+  }
+}

@@ -1,0 +1,3 @@
+.notice {
+  white-space: pre-wrap;
+}

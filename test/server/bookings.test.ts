@@ -1,0 +1,213 @@
+import { randomUUID } from "node:crypto";
+
+import { bookings } from "@fingerpost/database/schema/selling";
+import { MINUTE_MS } from "@fingerpost/rules/time";
+import { eq } from "drizzle-orm";
+import { afterEach, expect, test } from "vitest";
+
+import { checkedApi } from "../support/checked-api";
+import { sharedServer } from "../support/shared-server";
+import { booking, openShop, PRICE, slotAt } from "../support/shop";
+
+const server = await sharedServer();
+const { selling: provider, mail } = server.standIns;
+const { db } = server.context;
+afterEach(() => void (provider.conditions.isDown = false));
+
+const shopOf = (...blocks) => openShop(server, { blocks });
+const subjects = async (to: string) => (await mail.sentTo(to)).map(({ subject }) => subject);
+
+async function pay({ payUrl = "" }) {
+  await provider.capture(payUrl);
+  await provider.sendWebhook(payUrl, "payment_link.paid");
+}
+
+test("a free booking confirms at once, in each side's zone and with a calendar file", async () => {
+  const shop = await shopOf(booking());
+  await shop.api.disconnectPayments();
+  const made = await shop.book({ timeZone: "Asia/Tokyo", name: "Ada\nEND:VEVENT" });
+  expect(made).toEqual({ id: made.id, status: "confirmed", receiptUrl: made.receiptUrl });
+
+  const [[toVisitor], [toOwner]] = [
+    await mail.sentTo(shop.email),
+    await mail.sentTo(shop.user.email),
+  ];
+  expect(toVisitor.text).toContain("03:00–04:00 (Asia/Tokyo)");
+  expect(toOwner.text).toContain("18:00–19:00 (UTC)");
+  const { content } = toVisitor.attachments[0];
+  expect(content).toMatch(/DTSTART:\d{4}0308T180000Z\r?\nDTEND:\d{4}0308T190000Z/);
+  expect(content.match(/^END:VEVENT/gm)).toHaveLength(1);
+  expect(await (await fetch(`${made.receiptUrl}/booking.ics`)).text()).toContain(`UID:${made.id}`);
+});
+
+test("only an offered time that is still to come can be booked", async () => {
+  const shop = await shopOf(booking());
+  const refusal = { status: 400, fields: { slotStart: expect.stringContaining("isn't on offer") } };
+  await expect(shop.book({ slotStart: slotAt("18:05") })).rejects.toMatchObject(refusal);
+  server.clock.set(slotAt("18:00"));
+  await expect(shop.book()).rejects.toMatchObject(refusal);
+  expect(await shop.html()).not.toContain(slotAt("18:00"));
+});
+
+test("a booking takes overlapping slots from the page's other blocks, but not the next one", async () => {
+  const shop = await shopOf(booking(), booking({ slots: [slotAt("18:30"), slotAt("19:00")] }));
+  expect(await shop.html()).toContain(slotAt("18:30"));
+  await shop.book();
+  expect(await shop.html()).not.toContain(slotAt("18:30"));
+  expect(await shop.html()).toContain(slotAt("19:00"));
+
+  const other = (time) => shop.book({ blockId: shop.page.blocks[1].id, slotStart: slotAt(time) });
+  await expect(other("18:30")).rejects.toMatchObject({ status: 409, code: "slot_taken" });
+  await expect(other("19:00")).resolves.toMatchObject({ status: "confirmed" });
+});
+
+test("50 requests racing for one slot, on two servers, give one hold", async () => {
+  const [shop, twin] = [await shopOf(booking(PRICE)), await server.twin()];
+  const body = {
+    blockId: shop.page.blocks[0].id,
+    slotStart: slotAt("18:00"),
+    name: "Ada",
+    email: shop.email,
+  };
+  const outcomes = await Promise.all(
+    Array.from({ length: 50 }, (_, index) =>
+      checkedApi([server, twin][index % 2].url, undefined, { "user-agent": `Phone ${index}` })
+        .createBooking({ body })
+        .then(
+          ({ status }) => status,
+          ({ code }) => code,
+        ),
+    ),
+  );
+  expect(outcomes.sort()).toEqual(["held", ...Array(49).fill("slot_taken")]);
+  expect(await shop.statuses()).toEqual(["created"]);
+});
+
+test("PostgreSQL itself refuses an overlap", async () => {
+  const { id } = await (await shopOf(booking())).book();
+  const [row] = await db.select().from(bookings).where(eq(bookings.id, id));
+  await expect(
+    db.insert(bookings).values({ ...row, id: randomUUID(), receiptToken: "other" }),
+  ).rejects.toMatchObject({
+    cause: { constraint: "bookings_no_overlap" },
+  });
+});
+
+test("a hold lasts ten minutes, and then its link is cancelled", async () => {
+  const shop = await shopOf(booking(PRICE));
+  const { payUrl } = await shop.book();
+  server.clock.advance(9 * MINUTE_MS);
+  await shop.sweep();
+  expect(await shop.html()).not.toContain(slotAt("18:00"));
+  expect(await shop.bookings()).toMatchObject([{ status: "held", order: { status: "created" } }]);
+
+  server.clock.advance(MINUTE_MS);
+  expect(await shop.html()).toContain(slotAt("18:00"));
+  expect(await shop.bookings()).toEqual([]);
+  await shop.sweep();
+  expect((await provider.linkAt(payUrl!)).status).toBe("cancelled");
+  expect(await shop.statuses()).toEqual(["failed"]);
+});
+
+test.each([0, 11])(
+  "a payment after %i minutes confirms a slot that nobody else took",
+  async (minutes) => {
+    const shop = await shopOf(booking(PRICE));
+    const held = await shop.book();
+    server.clock.advance(minutes * MINUTE_MS);
+    await shop.sweep();
+    await pay(held);
+    server.clock.advance(20 * MINUTE_MS);
+    expect(await shop.bookings()).toMatchObject([
+      { status: "confirmed", order: { status: "paid" } },
+    ]);
+    expect(await subjects(shop.email)).toEqual(["Booked: Wheel class"]);
+    expect(await shop.html()).not.toContain(slotAt("18:00"));
+  },
+);
+
+test("a payment for a slot that was retaken is refunded, and both sides are told", async () => {
+  const shop = await shopOf(booking(PRICE));
+  const late = await shop.book();
+  server.clock.advance(11 * MINUTE_MS);
+  await pay(await shop.book({ name: "Bo", email: "bo@example.com" }));
+  await pay(late);
+
+  expect(await shop.statuses()).toEqual(["paid", "refunded"]);
+  expect(await shop.bookings()).toMatchObject([{ name: "Bo", status: "confirmed" }]);
+  expect(await subjects(shop.email)).toEqual(["Not booked: Wheel class"]);
+  expect(await subjects(shop.user.email)).toContain("Late payment: Wheel class");
+});
+
+test("cancelling frees the slot, tells the visitor once, and refunds them after an outage", async () => {
+  const shop = await shopOf(booking(PRICE));
+  const made = await shop.book();
+  await pay(made);
+  provider.conditions.isDown = true;
+  const params = { ...shop.params, bookingId: made.id };
+  await Promise.all([shop.api.cancelBooking({ params }), shop.api.cancelBooking({ params })]);
+  expect(await shop.html()).toContain(slotAt("18:00"));
+  expect((await subjects(shop.email)).sort()).toEqual([
+    "Booked: Wheel class",
+    "Cancelled: Wheel class",
+  ]);
+
+  provider.conditions.isDown = false;
+  server.clock.advance(31 * MINUTE_MS);
+  await shop.sweep();
+  expect(await shop.bookings()).toMatchObject([
+    { status: "cancelled", order: { status: "refunded" } },
+  ]);
+});
+
+test("a hold that the owner cancelled is not brought back by its payment", async () => {
+  const shop = await shopOf(booking(PRICE));
+  const held = await shop.book();
+  await shop.api.cancelBooking({ params: { ...shop.params, bookingId: held.id } });
+  await pay(held);
+  expect(await shop.bookings()).toMatchObject([
+    { status: "cancelled", order: { status: "refunded" } },
+  ]);
+});
+
+test("a slot is not held when the payment can't be started", async () => {
+  const shop = await shopOf(booking(PRICE));
+  provider.conditions.isDown = true;
+  await expect(shop.book()).rejects.toMatchObject({ code: "provider_away" });
+  expect(await shop.api.getTakenTimes({ params: shop.params })).toEqual({ taken: [] });
+});
+
+test("a booking can't be cancelled through another page, or once it is over", async () => {
+  const [shop, other] = [await shopOf(booking()), await shopOf(booking())];
+  const { id: bookingId } = await shop.book();
+  const cancel = ({ api, params }) => api.cancelBooking({ params: { ...params, bookingId } });
+  await expect(cancel(other)).rejects.toThrow("Booking not found");
+  server.clock.set(slotAt("19:00"));
+  await expect(cancel(shop)).rejects.toMatchObject({ code: "booking_over" });
+  expect([await shop.bookings(), await shop.bookings({ when: "past" })]).toMatchObject([
+    [],
+    [{ id: bookingId }],
+  ]);
+});
+
+test("bookings and their orders are paged", async () => {
+  const slots = Array.from({ length: 52 }, (_, index) =>
+    new Date(Date.parse(slotAt("00:00")) + index * 60 * MINUTE_MS).toISOString(),
+  );
+  const { api, params, page, email } = await shopOf(booking({ ...PRICE, slots }));
+  for (const slotStart of slots) {
+    const visitor = checkedApi(server.url, undefined, { "user-agent": slotStart });
+    await visitor.createBooking({
+      body: { blockId: page.blocks[0].id, slotStart, name: "Ada", email },
+    });
+  }
+
+  const first = await api.listBookings({ params });
+  const rest = await api.listBookings({ params, query: { cursor: first.nextCursor } });
+  expect([...first.bookings, ...rest.bookings].map(({ slotStart }) => slotStart)).toEqual(slots);
+  const { nextCursor: cursor } = await api.listOrders({ params });
+  expect(await api.listOrders({ params, query: { cursor } })).toMatchObject({
+    orders: [{}, {}],
+    nextCursor: null,
+  });
+});
