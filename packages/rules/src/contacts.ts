@@ -1,7 +1,3 @@
-import { tz } from "@date-fns/tz";
-import { format } from "date-fns/format";
-import { isSameDay } from "date-fns/isSameDay";
-import { isSameYear } from "date-fns/isSameYear";
 import * as z from "zod";
 
 import { type Question, questionSchema } from "./blocks/form";
@@ -34,10 +30,10 @@ function answerTo(key: string, values: Contact["values"]): string {
 }
 
 /** The questions that were answered, in the form's order. */
-export function answeredQuestions(contact: Contact): (Question & { answer: string })[] {
+export function answeredQuestions(contact: Contact): (Question & { value: string })[] {
   return contact.questions
-    .map((question) => ({ ...question, answer: answerTo(question.key, contact.values) }))
-    .filter(({ answer }) => answer !== "");
+    .map((question) => ({ ...question, value: answerTo(question.key, contact.values) }))
+    .filter(({ value }) => value !== "");
 }
 
 /** What to call a contact (by name, else by address, else by first answer), and what else they said. */
@@ -46,20 +42,9 @@ export function contactSummary(contact: Contact): { name: string; rest: string[]
   const first =
     answered.find(asksForName) ?? answered.find(({ kind }) => kind === "email") ?? answered[0];
   const [name = "", ...rest] = [first, ...answered.filter((other) => other !== first)].map(
-    (question) => question?.answer.split("\n", 1)[0] ?? "",
+    (question) => question?.value.split("\n", 1)[0] ?? "",
   );
   return { name, rest };
-}
-
-/** "14:05" today, "3 Jan" this year, and "3 Jan 2026" before that. */
-export function shortTime(time: string, now: Date, timeZone: string): string {
-  const zone = { in: tz(timeZone) };
-  if (isSameDay(time, now, zone)) return format(time, "HH:mm", zone);
-  return format(time, isSameYear(time, now, zone) ? "d MMM" : "d MMM yyyy", zone);
-}
-
-export function fullTime(time: string, timeZone: string): string {
-  return format(time, "EEE d MMM yyyy, HH:mm", { in: tz(timeZone) });
 }
 
 /** One column for each key, in the order of the first form that has it. */

@@ -5,7 +5,7 @@ import { amountSchema, checkAmount } from "../money";
 import { titleSchema } from "../text";
 import { defineBlock } from "./definition";
 
-export const MAX_SUGGESTIONS = 6;
+const MAX_SUGGESTIONS = 6;
 
 export const tipBlock = defineBlock({
   schema: z

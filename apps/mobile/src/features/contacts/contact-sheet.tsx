@@ -1,12 +1,9 @@
-import {
-  answeredQuestions,
-  type Contact,
-  contactSummary,
-  fullTime,
-} from "@fingerpost/rules/contacts";
-import { Button, confirm, Group, Sheet, Stack, Text, toast } from "@fingerpost/ui";
+import { fullTime } from "@fingerpost/rules/arrival-times";
+import { answeredQuestions, type Contact, contactSummary } from "@fingerpost/rules/contacts";
+import { Button, confirm, Sheet, Stack, Text, toast } from "@fingerpost/ui";
 import type { ReactNode } from "react";
 
+import { Facts } from "../../lib/facts";
 import { useDeleteContact } from "./queries";
 import { WebhookPill } from "./webhook-pill";
 
@@ -56,19 +53,7 @@ export function ContactSheet({ contact, timeZone, mayDelete, onClose }: Props): 
         </Text>
         <WebhookPill contact={contact} />
       </Stack>
-      {/* It takes the focus, so that keys can scroll long answers. */}
-      <Stack role="group" aria-label="Answers" tabIndex={0}>
-        <Group>
-          {answeredQuestions(contact).map(({ key, label, answer }) => (
-            <Stack key={key} paddingX="lg" paddingY="md">
-              <Text variant="caption" tone="muted">
-                {label}
-              </Text>
-              <Text selectable>{answer}</Text>
-            </Stack>
-          ))}
-        </Group>
-      </Stack>
+      <Facts name="Answers" facts={answeredQuestions(contact)} />
     </Sheet>
   );
 }

@@ -1,15 +1,16 @@
 import type { Page } from "@fingerpost/rules/page";
 import { hasRight } from "@fingerpost/rules/rights";
-import { Button, Screen, Skeleton, Stack } from "@fingerpost/ui";
+import { Button, Screen } from "@fingerpost/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { usePage } from "../../lib/edits/use-page";
 import { useOnline } from "../../lib/online";
 import { usePageId } from "../../lib/page-id";
+import { LIST_SKELETON, PagedList } from "../../lib/paged-list";
 import { QueryView } from "../../lib/query-view";
 import { useUser } from "../../lib/session";
-import { ContactList } from "./contact-list";
+import { ContactRow } from "./contact-row";
 import { ContactSheet } from "./contact-sheet";
 import { FormFilter } from "./form-filter";
 import { NoResponses } from "./no-responses";
@@ -17,18 +18,12 @@ import { useContacts, useExportContacts } from "./queries";
 
 const HEADER = { title: "Contacts", scroll: false, onBack: () => router.dismissTo("/") };
 
-const SKELETON = (
-  <Stack paddingX="lg">
-    <Skeleton shape="row" count={6} />
-  </Stack>
-);
-
 export function ContactsScreen(): ReactNode {
   const page = usePage(usePageId());
   if (page.data) return <PageContacts page={page.data} />;
   return (
     <Screen {...HEADER}>
-      <QueryView query={page} skeleton={SKELETON}>
+      <QueryView query={page} skeleton={LIST_SKELETON}>
         {() => null}
       </QueryView>
     </Screen>
@@ -65,20 +60,19 @@ function PageContacts({ page }: { page: Page }): ReactNode {
         />
       }
     >
-      <QueryView query={contacts} skeleton={SKELETON}>
-        {(loaded) =>
-          loaded.length === 0 && !contacts.hasNextPage ? (
-            <NoResponses page={page} mayShare={mayManage} />
-          ) : (
-            <ContactList
-              key={params.form}
-              page={page}
-              query={contacts}
-              onOpen={(contact) => router.setParams({ contact })}
-            />
-          )
-        }
-      </QueryView>
+      <PagedList
+        key={params.form}
+        query={contacts}
+        empty={<NoResponses page={page} mayShare={mayManage} />}
+      >
+        {(contact) => (
+          <ContactRow
+            contact={contact}
+            timeZone={page.timeZone}
+            onPress={() => router.setParams({ contact: contact.id })}
+          />
+        )}
+      </PagedList>
       {opened && (
         <ContactSheet
           contact={opened}

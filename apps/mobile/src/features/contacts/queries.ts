@@ -54,13 +54,6 @@ export function useContactForms(pageId: string): ContactForm[] {
   return data?.forms ?? [];
 }
 
-export function useRefreshContacts(pageId: string): UseMutationResult<void, Error, void> {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: () => client.invalidateQueries({ queryKey: ["contacts", pageId] }),
-  });
-}
-
 export function useDeleteContact(
   { id, pageId }: Contact,
   onDeleted: () => void,

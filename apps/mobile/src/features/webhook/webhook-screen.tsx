@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { usePage } from "../../lib/edits/use-page";
+import { goBack } from "../../lib/go-back";
 import { usePageId } from "../../lib/page-id";
 import { QueryView } from "../../lib/query-view";
 import { useUser } from "../../lib/session";
@@ -25,7 +26,7 @@ export function WebhookScreen(): ReactNode {
     <Screen
       title="Webhook"
       subtitle={query.data?.title}
-      onBack={() => router.dismissTo(`/pages/${pageId}/settings`)}
+      onBack={() => goBack(`/pages/${pageId}/settings`)}
     >
       <QueryView query={query} skeleton={SKELETON}>
         {(page) => <WebhookOrLock page={page} />}

@@ -1,0 +1,88 @@
+import type { Currency } from "@fingerpost/rules/currencies";
+import { formatSlot, weeklySlots, zoneName } from "@fingerpost/rules/slots";
+import { Button, Card, Chip, DateTimeField, Row, Select } from "@fingerpost/ui";
+import { type ReactNode, useState } from "react";
+import { type Control, useController } from "react-hook-form";
+
+import { serverNow } from "../../../../lib/server-clock";
+
+export type BookingValues = {
+  title: string;
+  durationMinutes: string;
+  price: string;
+  currency: Currency;
+  slots: string[];
+};
+
+const REPEATS = [1, 2, 4, 8, 12, 26].map((weeks) => ({
+  value: String(weeks),
+  label: weeks === 1 ? "No, just once" : `For ${weeks} weeks`,
+}));
+
+/** What the picker shows, and the slots that it has put in the form so far. */
+interface Picked {
+  first: Date | null;
+  weeks: string;
+  added: string[];
+}
+
+interface Props {
+  control: Control<BookingValues>;
+  timeZone: string;
+}
+
+/** A picked time joins the slots at once, so saving without "Add another time" loses nothing. */
+export function SlotFields({ control, timeZone }: Props): ReactNode {
+  const { field, fieldState } = useController({ control, name: "slots" });
+  const [picked, setPicked] = useState<Picked>({ first: null, weeks: "1", added: [] });
+  const now = serverNow();
+  const isPast = picked.first !== null && picked.first <= now;
+
+  function pick(first: Date | null, weeks: string): void {
+    const others = field.value.filter((slot) => !picked.added.includes(slot));
+    const series = first && first > now ? weeklySlots(first, Number(weeks), timeZone) : [];
+    const added = series.filter((slot) => !others.includes(slot));
+    setPicked({ first, weeks, added });
+    field.onChange([...others, ...added].sort());
+  }
+
+  return (
+    <Card padding="md" label="Times">
+      <DateTimeField
+        label="Offer a time"
+        hint={`In the page's time zone, ${zoneName(timeZone)}.`}
+        error={isPast ? "Choose a time that is still to come" : fieldState.error?.message}
+        timeZone={timeZone}
+        minimum={now}
+        value={picked.first}
+        onChange={(first) => pick(first, picked.weeks)}
+      />
+      <Select
+        label="Repeat weekly"
+        options={REPEATS}
+        value={picked.weeks}
+        onChange={(weeks) => pick(picked.first, weeks)}
+      />
+      {picked.first && (
+        <Button
+          variant="secondary"
+          icon="plus"
+          label="Add another time"
+          onPress={() => setPicked({ ...picked, first: null, added: [] })}
+        />
+      )}
+      {field.value.length > 0 && (
+        <Row wrap gap="xs" role="group" aria-label="Times on offer. Press one to remove it.">
+          {field.value.map((slot) => (
+            <Chip
+              key={slot}
+              icon="x"
+              label={formatSlot(slot, timeZone, now)}
+              onPress={() => field.onChange(field.value.filter((other) => other !== slot))}
+            />
+          ))}
+        </Row>
+      )}
+    </Card>
+  );
+}
