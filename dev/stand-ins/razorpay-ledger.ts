@@ -21,7 +21,7 @@ export interface Link {
 }
 
 export interface Ledger {
-  create(): Promise<unknown>;
+  create(): Promise<void>;
   find(part: object): Promise<Link | undefined>;
   keep(link: Link): Promise<Link>;
 }
@@ -44,11 +44,12 @@ export function paymentOf({ payments, amount, currency, refunded }: Partial<Link
 /** In the database, so that links outlive a restart and every server sees the same ones. */
 export function openLedger(pool: () => pg.Pool, clock: () => Date): Ledger {
   return {
-    create: () =>
-      pool().query(`
+    async create() {
+      await pool().query(`
         select pg_advisory_xact_lock(hashtext('fingerpost mailbox'));
         create schema if not exists dev;
-        create table if not exists dev.payment_links (id text primary key, link jsonb not null)`),
+        create table if not exists dev.payment_links (id text primary key, link jsonb not null)`);
+    },
 
     async find(part) {
       const { rows } = await pool().query<{ link: Link }>(

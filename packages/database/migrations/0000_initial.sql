@@ -176,9 +176,55 @@ CREATE TABLE "subscriptions" (
 	CONSTRAINT "subscriptions_store_id_pk" PRIMARY KEY("store","id")
 );
 --> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"page_id" uuid NOT NULL,
+	"block_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"slot_start" timestamp (3) with time zone NOT NULL,
+	"slot_end" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"status" text NOT NULL,
+	"held_until" timestamp (3) with time zone,
+	"receipt_token" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "bookings_receiptToken_unique" UNIQUE("receipt_token")
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid,
+	"page_id" uuid,
+	"booking_id" uuid,
+	"block_id" uuid NOT NULL,
+	"block_type" text NOT NULL,
+	"page_title" text NOT NULL,
+	"name" text NOT NULL,
+	"amount_minor" integer NOT NULL,
+	"currency" text NOT NULL,
+	"delivery" text,
+	"buyer_email" text NOT NULL,
+	"status" text DEFAULT 'created' NOT NULL,
+	"is_test" boolean NOT NULL,
+	"refund_due" boolean DEFAULT false NOT NULL,
+	"provider_order_id" text NOT NULL,
+	"pay_url" text NOT NULL,
+	"payment_id" text,
+	"receipt_token" text NOT NULL,
+	"next_check_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "orders_bookingId_unique" UNIQUE("booking_id"),
+	CONSTRAINT "orders_receiptToken_unique" UNIQUE("receipt_token")
+);
+--> statement-breakpoint
 CREATE TABLE "payment_accounts" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
-	"status" text NOT NULL
+	"key_id" text NOT NULL,
+	"sealed_secret" text NOT NULL,
+	"status" text NOT NULL,
+	"problem" text
 );
 --> statement-breakpoint
 CREATE TABLE "memberships" (
@@ -255,6 +301,10 @@ ALTER TABLE "slug_holds" ADD CONSTRAINT "slug_holds_owner_id_users_id_fk" FOREIG
 ALTER TABLE "slug_holds" ADD CONSTRAINT "slug_holds_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plan_notices" ADD CONSTRAINT "plan_notices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_seller_id_users_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_accounts" ADD CONSTRAINT "payment_accounts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_page_id_pages_id_fk" FOREIGN KEY ("page_id") REFERENCES "public"."pages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -277,6 +327,11 @@ CREATE INDEX "slug_holds_owner_id_index" ON "slug_holds" USING btree ("owner_id"
 CREATE INDEX "slug_holds_page_id_index" ON "slug_holds" USING btree ("page_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_check_at_index" ON "subscriptions" USING btree ("check_at");--> statement-breakpoint
+CREATE INDEX "bookings_page_id_slot_end_id_index" ON "bookings" USING btree ("page_id","slot_end","id");--> statement-breakpoint
+CREATE INDEX "orders_page_id_created_at_id_index" ON "orders" USING btree ("page_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_provider_order_id_index" ON "orders" USING btree ("seller_id","provider_order_id");--> statement-breakpoint
+CREATE INDEX "orders_seller_id_payment_id_index" ON "orders" USING btree ("seller_id","payment_id");--> statement-breakpoint
+CREATE INDEX "orders_next_check_at_index" ON "orders" USING btree ("next_check_at");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "arrangements_page_id_index" ON "arrangements" USING btree ("page_id");--> statement-breakpoint
 CREATE INDEX "events_page_id_index" ON "events" USING btree ("page_id");--> statement-breakpoint

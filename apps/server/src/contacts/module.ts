@@ -3,6 +3,8 @@ import { submissionFrom } from "@fingerpost/rules/posted-form";
 import { acceptFormPosts, blockAddressSchema, isFormPost } from "../http/form-posts";
 import type { Module } from "../module";
 import { sendNotFound, sendPageAgain } from "../public-page/send";
+import { limitPublicWrites } from "../visits/rate-limits";
+import { visitorOf } from "../visits/visitor";
 import { exportContacts } from "./export";
 import { deleteContact, listContacts, listForms } from "./list";
 import { submitForm } from "./submit";
@@ -14,6 +16,7 @@ export const contactsModule: Module = {
     on(
       "submitForm",
       async ({ body, request, reply }) => {
+        limitPublicWrites(context, visitorOf(context, request, body.pageId));
         const id = await submitForm(context, body);
         if (!isFormPost(request)) return { id };
         // A redirect, so that reloading the thank-you sends nothing again.

@@ -1,21 +1,41 @@
 import type { BookingRow } from "@fingerpost/database/schema/selling";
-import ical from "ical-generator";
 
 import type { Sale } from "./sale";
 
+const MAX_LINE_BYTES = 75;
+
+const time = (date: Date): string => date.toISOString().replace(/[-:]|\.\d+/g, "");
+const text = (words: string): string => words.replace(/[\\;,]/g, "\\$&").replace(/\n/g, "\\n");
+
+/** RFC 5545 continues a long line on the next, after a space. */
+function folded(line: string): string {
+  let [done, last] = ["", ""];
+  for (const symbol of line) {
+    if (Buffer.byteLength(last + symbol) > MAX_LINE_BYTES)
+      [done, last] = [`${done}${last}\r\n`, " "];
+    last += symbol;
+  }
+  return `${done}${last}\r\n`;
+}
+
 export function calendarFile(
-  { pageTitle, receiptUrl }: Sale,
+  { pageTitle }: Sale,
   booking: BookingRow,
 ): { filename: string; contentType: string; content: string } {
-  const event = {
-    id: booking.id,
-    stamp: booking.createdAt,
-    start: booking.slotStart,
-    end: booking.slotEnd,
-    summary: `${booking.title} (${pageTitle})`,
-    description: `Booked by ${booking.name}`,
-    url: receiptUrl,
-  };
-  const content = ical({ prodId: "//Fingerpost//Bookings//EN", events: [event] }).toString();
+  const lines = [
+    "BEGIN:VCALENDAR",
+    "VERSION:2.0",
+    "PRODID:-//Fingerpost//Bookings//EN",
+    "BEGIN:VEVENT",
+    `UID:${booking.id}`,
+    `DTSTAMP:${time(booking.createdAt)}`,
+    `DTSTART:${time(booking.slotStart)}`,
+    `DTEND:${time(booking.slotEnd)}`,
+    `SUMMARY:${text(`${booking.title} (${pageTitle})`)}`,
+    `DESCRIPTION:${text(`Booked by ${booking.name}`)}`,
+    "END:VEVENT",
+    "END:VCALENDAR",
+  ];
+  const content = lines.map(folded).join("");
   return { filename: "booking.ics", contentType: "text/calendar; charset=utf-8", content };
 }

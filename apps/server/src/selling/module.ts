@@ -1,5 +1,7 @@
 import { acceptFormPosts, isFormPost } from "../http/form-posts";
 import type { Module } from "../module";
+import { limitPublicWrites } from "../visits/rate-limits";
+import { visitorOf } from "../visits/visitor";
 import { takenRanges } from "./availability";
 import { cancelBooking, createBooking } from "./bookings";
 import { connectPayments, disconnectPayments, paymentSetup } from "./connect";
@@ -30,6 +32,7 @@ export const sellingModule: Module = {
     on(
       "createOrder",
       async ({ body, request, reply }) => {
+        limitPublicWrites(context, visitorOf(context, request, body.blockId));
         const order = await createOrder(context, body);
         return isFormPost(request) ? reply.redirect(order.payUrl, 303) : order;
       },
@@ -38,6 +41,7 @@ export const sellingModule: Module = {
     on(
       "createBooking",
       async ({ body, request, reply }) => {
+        limitPublicWrites(context, visitorOf(context, request, body.blockId));
         const booked = await createBooking(context, body);
         return isFormPost(request)
           ? reply.redirect(booked.payUrl ?? booked.receiptUrl, 303)
