@@ -30,6 +30,7 @@ export async function spawnServer(args: string[], environment: Record<string, st
   }
   return {
     url,
+    pid: child.pid!,
     output: () => output,
     /** Gives the exit code. */
     async stop(signal: NodeJS.Signals = "SIGTERM"): Promise<number | null> {

@@ -1,6 +1,7 @@
 import { startDevServer } from "@fingerpost/dev/server/start";
 import { stopOnSignal } from "@fingerpost/server/process";
-import { APP_BUILDS } from "@fingerpost/test/support/browser-app";
+
+import { APP_BUILDS } from "./browser-app";
 
 const { PORT, DATABASE_URL, PUBLIC_URL } = process.env;
 
