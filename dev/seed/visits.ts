@@ -39,7 +39,7 @@ export function madeUpVisit(page: CountedPage, blocks: Block[]): CheckedEvent[] 
   const seen = page.shown.slice(0, 3 + Math.floor(Math.random() * 1.3 * page.shown.length));
   const taps = seen.flatMap((id, index): CheckedEvent | [] => {
     const block = blocks.find((one) => one.id === id);
-    const appeal = block?.type === "socials" ? 0.08 : 0.6 / (index + 1) ** 1.1;
+    const appeal = block?.type === "socials" ? 0.05 : 0.65 / (index + 1) ** 1.5;
     if (!block || !isTappable(block) || Math.random() > appeal) return [];
     const network = block.type === "socials" ? oneOf(block.config.profiles).network : undefined;
     return { ...view, kind: "tap", block: id, network, depth: index + 1 };

@@ -6,6 +6,7 @@ import { afterEach, describe, expect, it, onTestFinished } from "vitest";
 
 import { makePage, startTestServer } from "../support/server";
 import { sharedServer } from "../support/shared-server";
+import { sendVisits } from "../support/visitors";
 
 const server = await sharedServer();
 const stores = server.standIns.plans;
@@ -129,14 +130,7 @@ it("keeps the most visited page live on a downgrade, deletes nothing and tells t
   const font = FONT_IDS.find((id) => !FONTS[id].free);
   await api.changePage({ params, body: { font } });
   server.clock.advance(29 * DAY_MS);
-  await fetch(`${server.url}/events`, {
-    method: "POST",
-    headers: {
-      "content-type": "application/json",
-      "user-agent": "Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Gecko/20100101 Firefox/140.0",
-    },
-    body: JSON.stringify({ pageId: busy.id, kind: "view" }),
-  });
+  await sendVisits(busy, { views: 1 });
   const html = async () => (await fetch(busy.url)).text();
   const onPremium = await html();
 

@@ -12,6 +12,7 @@ import type { Context } from "../context";
 import type { Member } from "../http/guard";
 import { enforcePlan } from "../http/plan-limits";
 import { releasePicturesOf } from "../media/clear";
+import { closeOpenOrders } from "../selling/closing";
 import { pageFor } from "./load";
 import { pageRefusal } from "./room";
 import { claimSlug, holdSlug } from "./slugs";
@@ -73,6 +74,7 @@ export async function markShared(context: Context, member: Member): Promise<Page
 
 /** Foreign keys take the page's other rows with it. */
 export async function deletePage(context: Context, pageId: string): Promise<void> {
+  await closeOpenOrders(context, { pageId });
   await context.db.transaction(async (transaction) => {
     await holdSlug(transaction, await lockPage(transaction, pageId), context.now());
     await releasePicturesOf(transaction, pageId);

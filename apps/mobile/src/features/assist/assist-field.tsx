@@ -56,7 +56,7 @@ function Suggestions({
         onPress={() => mutate()}
       />
       {data?.map((text) => (
-        <Card key={text} padding="md" label={`Use “${text}”`} onPress={() => onAccept(text)}>
+        <Card key={text} padding="md" onPress={() => onAccept(text)}>
           <Row gap="md">
             <Text grow>{text}</Text>
             <Text variant="label" tone="accent">

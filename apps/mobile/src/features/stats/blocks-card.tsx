@@ -4,7 +4,6 @@ import { type ReactNode, useState } from "react";
 
 import { LongList } from "./long-list";
 import { ShareRow } from "./share-row";
-import { tapsLine } from "./use-block-taps";
 import { STATE_LABELS } from "./wording";
 
 const ORDERS = [
@@ -35,7 +34,6 @@ export function BlocksCard({ blocks, onOpen }: Props): ReactNode {
         {(block) => (
           <Tappable
             key={block.blockId}
-            aria-label={[block.title, STATE_LABELS[block.state], tapsLine(block)].filter(Boolean).join(", ")}
             onPress={() => onOpen(block.blockId)}
           >
             <ShareRow name={block.title} tag={STATE_LABELS[block.state]} count={block.taps} rate={block.clickThroughRate} most={most} />

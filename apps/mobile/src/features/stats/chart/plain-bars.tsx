@@ -4,14 +4,19 @@ import { StyleSheet, View } from "react-native";
 import { type BarsProps, PLOT_HEIGHT_PT } from "./bars";
 
 /** The same bars in a browser that is still fetching Skia, or can't run it. */
-export function PlainBars({ layers, barWidth, corner }: BarsProps): ReactNode {
-  const shape = { width: barWidth, borderTopLeftRadius: corner, borderTopRightRadius: corner };
-  return layers.map(({ name, color, heights }) => (
+export function PlainBars({ layers }: BarsProps): ReactNode {
+  return layers.map(({ name, color, heights, barWidth, corner }) => (
     <View key={name} style={[StyleSheet.absoluteFill, styles.layer]}>
       {heights.map((height, day) => (
         <View
           key={day}
-          style={[shape, { height: height * PLOT_HEIGHT_PT, backgroundColor: color }]}
+          style={{
+            width: barWidth,
+            height: height * PLOT_HEIGHT_PT,
+            borderTopLeftRadius: corner,
+            borderTopRightRadius: corner,
+            backgroundColor: color,
+          }}
         />
       ))}
     </View>

@@ -37,13 +37,13 @@ export function Plot({ days, series, moves = [], ...scrubbing }: Props): ReactNo
 
   const dates = days.map(({ date }) => date);
   const most = Math.max(...days.flatMap((day) => series.map((name) => day[name])));
-  const layers = series.map((name) => ({
+  const slot = width / days.length;
+  const layers = series.map((name, layer) => ({
+    ...barShape(slot, layer),
     name,
     color: colors[SERIES_COLORS[name]],
     heights: days.map((day) => day[name] && Math.max(LEAST_HEIGHT, day[name] / most)),
   }));
-  const bars = { layers, ...barShape(width, days.length) };
-  const slot = width / days.length;
 
   return (
     <Stack gap="xs">
@@ -52,7 +52,7 @@ export function Plot({ days, series, moves = [], ...scrubbing }: Props): ReactNo
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <View style={[styles.picked, { width: slot, left: slot * scrubbing.index }]} />
-        {skia && width > 0 ? <skia.SkiaBars {...bars} /> : <PlainBars {...bars} />}
+        {skia && width > 0 ? <skia.SkiaBars layers={layers} /> : <PlainBars layers={layers} />}
         <MoveMarks dates={dates} moves={moves} />
         <Scrubber {...scrubbing} width={width} count={days.length} />
       </View>

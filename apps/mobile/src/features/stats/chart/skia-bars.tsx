@@ -3,7 +3,7 @@ import { Bar, CartesianChart } from "victory-native";
 
 import type { BarsProps } from "./bars";
 
-export function SkiaBars({ layers, barWidth, corner }: BarsProps): ReactNode {
+export function SkiaBars({ layers }: BarsProps): ReactNode {
   const data = (layers[0]?.heights ?? []).map((height, index) => ({ index, height }));
   return (
     <CartesianChart
@@ -15,7 +15,7 @@ export function SkiaBars({ layers, barWidth, corner }: BarsProps): ReactNode {
       yAxis={[{ lineWidth: 0, tickCount: 0 }]}
     >
       {({ chartBounds, xScale, yScale }) =>
-        layers.map(({ name, color, heights }) => (
+        layers.map(({ name, color, heights, barWidth, corner }) => (
           <Bar
             key={name}
             color={color}

@@ -1,0 +1,5 @@
+import type { Handlers } from "./core/state";
+
+export const handlers: Handlers = {
+  getPlanNotice: () => ({ notice: null }),
+};
