@@ -11,8 +11,15 @@ import { originsOf, ranked } from "./origins";
 import { blockFigures, reachOf, readReach } from "./reach";
 import { atOneMoment, dayRows, periodsOf, sumTotals, totalIn } from "./totals";
 
-export async function blockStats(context: Context, member: Member, blockId: string, range: Range): Promise<BlockStats> {
-  const block = (await namedBlocks(context, member, [blockId])).find((one) => one.blockId === blockId);
+export async function blockStats(
+  context: Context,
+  member: Member,
+  blockId: string,
+  range: Range,
+): Promise<BlockStats> {
+  const block = (await namedBlocks(context, member, [blockId])).find(
+    (one) => one.blockId === blockId,
+  );
   if (!block) throw notFound("Block");
 
   const { pageId } = member;
@@ -35,9 +42,17 @@ export async function blockStats(context: Context, member: Member, blockId: stri
     ...block,
     ...blockFigures(totalIn(period, read.taps), views, reach.get(blockId)),
     views,
-    previous: blockFigures(totalIn(previous, read.taps), totalIn(previous, read.views), previousReach.get(blockId)),
+    previous: blockFigures(
+      totalIn(previous, read.taps),
+      totalIn(previous, read.views),
+      previousReach.get(blockId),
+    ),
     days: dayRows(dates, read.views, read.taps),
-    networks: ranked(read.networks.filter(({ detail }) => detail), "taps", (network) => NETWORKS[network as Network].name),
+    networks: ranked(
+      read.networks.filter(({ detail }) => detail),
+      "taps",
+      (network) => NETWORKS[network as Network].name,
+    ),
     moves: read.moves,
     ...read.origins,
   };

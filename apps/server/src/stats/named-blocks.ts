@@ -12,7 +12,11 @@ import { blockFromRow } from "../pages/rows";
 type NamedBlock = Pick<BlockRow, "blockId" | "title" | "state">;
 
 /** The blocks that visitors can tap now and those in `alsoIds`: in page order, then deleted ones. */
-export async function namedBlocks(context: Context, member: Member, alsoIds: string[]): Promise<NamedBlock[]> {
+export async function namedBlocks(
+  context: Context,
+  member: Member,
+  alsoIds: string[],
+): Promise<NamedBlock[]> {
   const page = await pageFor(context, member);
   const hidden = hiddenReasons(page, context.now());
   const wanted = new Set(alsoIds);
@@ -22,10 +26,18 @@ export async function namedBlocks(context: Context, member: Member, alsoIds: str
   const deleted =
     wanted.size === 0
       ? []
-      : await context.db.select().from(blocks).where(and(eq(blocks.pageId, page.id), inArray(blocks.id, [...wanted]))).orderBy(blocks.id);
+      : await context.db
+          .select()
+          .from(blocks)
+          .where(and(eq(blocks.pageId, page.id), inArray(blocks.id, [...wanted])))
+          .orderBy(blocks.id);
 
   return [...present, ...deleted.map(blockFromRow)].map((block) => {
     const unlessDeleted = hidden.has(block.id) ? "hidden" : "shown";
-    return { blockId: block.id, title: blockTitle(block), state: block.deleted ? "deleted" : unlessDeleted };
+    return {
+      blockId: block.id,
+      title: blockTitle(block),
+      state: block.deleted ? "deleted" : unlessDeleted,
+    };
   });
 }

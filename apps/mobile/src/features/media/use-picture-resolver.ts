@@ -1,20 +1,47 @@
-import { useQueries } from "@tanstack/react-query";
+import { sizedPictureUrl } from "@fingerpost/rules/media";
+import { useQueries, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
+import { useOnline } from "../../lib/online";
 import { useServices } from "../../lib/services";
+import { sparePictureUri } from "./spare-picture";
 import { keptPictureQuery } from "./use-picture-uri";
 
-/** Tells the renderer where each of these pictures is. Undefined until the device has looked. */
+/** About 3 MB of pictures. */
+const MAX_SPARES = 60;
+
+function answersOf(results: UseQueryResult<string | null>[]): (string | null | undefined)[] {
+  return results.map(({ data, isError }) => (isError ? null : data));
+}
+
+/**
+ * Tells the renderer where each of these pictures is, once the device has looked for its own
+ * copies. The preview's sandbox caches nothing, so the app holds spares to show offline.
+ */
 export function usePictureResolver(addresses: string[]): ((address: string) => string) | undefined {
   const { apiUrl } = useServices();
-  const kept = useQueries({
-    queries: addresses.map((address) => keptPictureQuery(address)),
-    combine: (results) =>
-      results.every(({ isPending }) => !isPending) &&
-      Object.fromEntries(addresses.map((address, index) => [address, results[index]?.data])),
-  });
-  return useMemo(
-    () => (kept ? (address) => kept[address] ?? apiUrl + address : undefined),
-    [kept, apiUrl],
+  const isOnline = useOnline();
+  // Making hundreds of queries afresh would slow every keystroke.
+  const listed = addresses.join();
+  const queries = useMemo(() => {
+    const all = listed.split(",").filter(Boolean);
+    return {
+      kept: all.map((address) => keptPictureQuery(address)),
+      spare: all.slice(0, MAX_SPARES).map((address) => ({
+        queryKey: ["spare-picture", address],
+        queryFn: () => sparePictureUri(sizedPictureUrl(apiUrl + address, 640)),
+        networkMode: "offlineFirst" as const,
+        staleTime: Infinity,
+        meta: { persist: false },
+      })),
+    };
+  }, [listed, apiUrl]);
+  const kept = useQueries({ queries: queries.kept, combine: answersOf });
+  const spare = useQueries({ queries: queries.spare, combine: answersOf });
+
+  if (kept.includes(undefined)) return undefined;
+  const onDevice = new Map(
+    addresses.map((address, index) => [address, kept[index] ?? (isOnline ? null : spare[index])]),
   );
+  return (address) => onDevice.get(address) ?? apiUrl + address;
 }

@@ -1,6 +1,7 @@
 import type { BlockLabels } from "@fingerpost/renderer/preview/messages";
 import { picturesIn } from "@fingerpost/rules/media";
 import type { Page } from "@fingerpost/rules/page";
+import { useQueryClient } from "@tanstack/react-query";
 import { type ReactNode, useLayoutEffect, useMemo, useState } from "react";
 
 import { usePageTime } from "../editor/use-page-time";
@@ -20,8 +21,11 @@ interface Props {
 
 /** The page as the public renderer draws it, kept in step with edits and drafts. */
 export function LivePage({ page, asOf, labels, onTap }: Props): ReactNode {
+  const cache = useQueryClient();
   const drafts = useDrafts(page.id);
-  const [{ connect, receive, show, reveal, label, sendTapsTo }] = useState(createBridge);
+  const [{ connect, receive, show, reveal, label, sendTapsTo }] = useState(() =>
+    createBridge(cache),
+  );
 
   const clock = usePageTime(page);
   const now = asOf ?? clock;
