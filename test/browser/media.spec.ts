@@ -156,3 +156,12 @@ test("handles typed with @ or pasted as addresses become the right icons", async
     "https://tiktok.com/@kiln",
   ]);
 });
+
+test("a 108-megapixel photo is shrunk in the browser", async ({ page, owner, open }) => {
+  await open(`/pages/${(await makePage(owner.api)).id}?block=photo`);
+  const photo = await plainPicture(12_000, 9000).jpeg().toBuffer();
+  const uploaded = page.waitForResponse("**/media");
+  await chooseFile(page, "Choose photo", photo);
+  expect(await (await uploaded).json()).toMatchObject({ width: 1280, height: 960 });
+  await expect(previewIn(page).locator(".photo img")).toHaveJSProperty("naturalWidth", 1280);
+});

@@ -3,6 +3,7 @@ import { uploadDrawing } from "@fingerpost/dev/seed/pictures";
 import type { Locator } from "@playwright/test";
 
 import { WIDE } from "../support/browser-app";
+import { checkedApi } from "../support/checked-api";
 import { link, makePage, titlesOf } from "../support/server";
 import { expectAccessible } from "./support/accessibility";
 import { expect, test } from "./support/fixtures";
@@ -223,4 +224,21 @@ test("a page with scheduled blocks can be seen as of each coming change", async 
   await page.getByRole("button", { name: /As of Sun 1 Mar.*10:00/ }).click();
   await page.getByText("Now", { exact: true }).click();
   await expect(previewBlocks(page)).toHaveText(["Early bird"]);
+});
+
+test("Stats lays each block's figures over it", async ({ page, owner, open, server }) => {
+  const { id, blocks } = await makePage(owner.api, { blocks: ["A", "B"], published: true });
+  const visitor = checkedApi(server.url, undefined, {
+    "user-agent": "Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Gecko/20100101 Firefox/140.0",
+  });
+  await visitor.countEvent({ body: { pageId: id, kind: "view" } });
+  await visitor.countEvent({ body: { pageId: id, kind: "tap", blockId: blocks[0]!.id } });
+  const [first, second] = [previewBlocks(page).first(), previewBlocks(page).last()];
+  await open(`/pages/${id}/preview`);
+
+  await page.getByRole("radio", { name: "Stats" }).click();
+  await expect(first).toHaveAttribute("data-label", /Tapped 100\.0%/);
+  await expect(second).toHaveAttribute("data-label", /Tapped 0\.0%/);
+  await page.getByRole("radio", { name: "Page" }).click();
+  await expect(first).not.toHaveAttribute("data-label");
 });

@@ -1,5 +1,5 @@
 import type { Page } from "@fingerpost/rules/page";
-import { makeStyles, space, Stack, Tappable, Text, TOUCH_PT } from "@fingerpost/ui";
+import { makeStyles, Stack, Tappable, Text, TOUCH_PT } from "@fingerpost/ui";
 import { type ReactNode, useState } from "react";
 import { ScrollView, View } from "react-native";
 

@@ -1,13 +1,6 @@
-import {
-  fittedSize,
-  isHeic,
-  MAX_PICTURE_PIXELS,
-  PICTURE_REFUSALS,
-  pictureUrl,
-} from "@fingerpost/rules/media";
+import { isHeic, MAX_PICTURE_PIXELS, PICTURE_REFUSALS, pictureUrl } from "@fingerpost/rules/media";
 import { DAY_MS } from "@fingerpost/rules/time";
 import { randomUUID } from "expo-crypto";
-import { ImageManipulator, type ImageResult, SaveFormat } from "expo-image-manipulator";
 import {
   type ImagePickerAsset,
   launchImageLibraryAsync,
@@ -15,6 +8,7 @@ import {
 } from "expo-image-picker";
 
 import { dropPicturesKeptBefore, keepPicture } from "./picture-store";
+import { shrink } from "./shrink";
 
 /** A picture still on the device after this long belongs to a form that was never saved. */
 const ABANDONED_AFTER_MS = 90 * DAY_MS;
@@ -26,18 +20,6 @@ export type Picked =
   | { outcome: "kept"; address: string }
   | { outcome: "refused"; reason: string }
   | { outcome: "denied" | "cancelled" };
-
-/** Upright, without its tags, at the size that the server keeps, and never HEIC. */
-async function shrink({ uri, mimeType = "" }: ImagePickerAsset): Promise<ImageResult> {
-  const context = ImageManipulator.manipulate(uri);
-  // The picker may give a sideways photo's size before turning it, so measure what was decoded.
-  const upright = await context.renderAsync();
-  const shrunk = await context.resize(fittedSize(upright)).renderAsync();
-  const format = MAY_BE_TRANSPARENT.test(mimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
-  const saved = await shrunk.saveAsync({ format, compress: JPEG_QUALITY });
-  for (const held of [context, upright, shrunk]) held.release();
-  return saved;
-}
 
 async function whyUnreadable({ file }: ImagePickerAsset): Promise<string> {
   const start = new Uint8Array((await file?.slice(0, 12).arrayBuffer()) ?? new ArrayBuffer(0));
@@ -52,7 +34,8 @@ async function prepare(asset: ImagePickerAsset): Promise<Picked> {
   if (asset.width * asset.height > MAX_PICTURE_PIXELS) {
     return refused(PICTURE_REFUSALS.tooManyPixels);
   }
-  const shrunk = await shrink(asset).catch(() => null);
+  const format = MAY_BE_TRANSPARENT.test(asset.mimeType ?? "") ? "png" : "jpeg";
+  const shrunk = await shrink(asset.uri, { format, quality: JPEG_QUALITY }).catch(() => null);
   if (!shrunk) return refused(await whyUnreadable(asset));
 
   const address = pictureUrl(randomUUID(), shrunk);

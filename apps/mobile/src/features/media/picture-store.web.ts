@@ -12,7 +12,6 @@ async function keptBlob(address: string): Promise<Blob | undefined> {
 
 export async function keepPicture(address: string, uri: string): Promise<void> {
   const picture = await (await fetch(uri)).blob();
-  URL.revokeObjectURL(uri);
   const headers = { [KEPT_AT]: String(Date.now()) };
   await (await store()).put(address, new Response(picture, { headers }));
 }

@@ -6,6 +6,8 @@ export interface FrameHandle {
 
 export interface FrameProps {
   ref: Ref<FrameHandle>;
+  /** Whether the Tab key walks through the page's links. */
+  tabbable: boolean;
   onMessage(text: string): void;
 }
 

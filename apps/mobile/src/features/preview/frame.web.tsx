@@ -5,7 +5,7 @@ import { FRAME_TITLE, type FrameProps } from "./frame-props";
 
 const FILL = { width: "100%", height: "100%", border: 0 };
 
-export function Frame({ ref, onMessage }: FrameProps): ReactNode {
+export function Frame({ ref, tabbable, onMessage }: FrameProps): ReactNode {
   const iframe = useRef<HTMLIFrameElement>(null);
 
   // A sandboxed frame has no origin to name.
@@ -27,6 +27,7 @@ export function Frame({ ref, onMessage }: FrameProps): ReactNode {
     <iframe
       ref={iframe}
       title={FRAME_TITLE}
+      tabIndex={tabbable ? undefined : -1}
       sandbox="allow-scripts"
       srcDoc={PREVIEW_SHELL}
       style={FILL}

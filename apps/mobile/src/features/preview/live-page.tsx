@@ -42,5 +42,5 @@ export function LivePage({ page, asOf, labels, onTap }: Props): ReactNode {
   useLayoutEffect(() => reveal(draftedId), [reveal, draftedId]);
   useLayoutEffect(() => label(labels ?? null), [label, labels]);
 
-  return <Frame ref={connect} onMessage={receive} />;
+  return <Frame ref={connect} tabbable={Boolean(onTap)} onMessage={receive} />;
 }

@@ -1,11 +1,14 @@
 import type { TapTarget } from "@fingerpost/renderer/preview/messages";
 import type { Page } from "@fingerpost/rules/page";
-import { Stack, Text, useIsWide } from "@fingerpost/ui";
+import { Stack, Text } from "@fingerpost/ui";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Device } from "./device";
 import { LivePage } from "./live-page";
 import type { PreviewView } from "./use-preview-view";
+
+const WIDEST_PHONE_PT = 480;
 
 interface Props {
   page: Page;
@@ -15,7 +18,7 @@ interface Props {
 }
 
 export function PreviewStage({ page, view, go }: Props): ReactNode {
-  const isWide = useIsWide();
+  const isOnPhone = useWindowDimensions().width <= WIDEST_PHONE_PT;
   const openForm = (target: TapTarget): void =>
     go(`/pages/${page.id}?block=${target.kind === "block" ? target.id : "profile"}`);
   return (
@@ -25,7 +28,7 @@ export function PreviewStage({ page, view, go }: Props): ReactNode {
           {view.statsCaption}
         </Text>
       )}
-      <Device kind={view.width === "phone" && !isWide ? "own" : view.width} url={page.url}>
+      <Device kind={view.width === "phone" && isOnPhone ? "own" : view.width} url={page.url}>
         <LivePage page={page} asOf={view.asOf} labels={view.labels} onTap={openForm} />
       </Device>
     </Stack>
