@@ -6,6 +6,7 @@ import { type ReactNode, useLayoutEffect, useMemo, useState } from "react";
 
 import { usePageTime } from "../editor/use-page-time";
 import { usePictureResolver } from "../media/use-picture-resolver";
+import { useTakenRanges } from "../sales/queries";
 import { createBridge, type TapHandler } from "./bridge";
 import { draftedPage } from "./drafted-page";
 import { useDrafts } from "./drafts";
@@ -29,13 +30,14 @@ export function LivePage({ page, asOf, labels, onTap }: Props): ReactNode {
 
   const clock = usePageTime(page);
   const now = asOf ?? clock;
+  const taken = useTakenRanges(page);
   const saved = useMemo(() => picturesIn(page), [page]);
   const resolvePicture = usePictureResolver(picturesIn([saved, drafts]));
 
   useLayoutEffect(() => {
     // Opening another form would throw away what is being typed in this one.
     sendTapsTo(drafts.block || drafts.profile ? undefined : onTap);
-    if (resolvePicture) show(draftedPage(page, drafts, now), { now, resolvePicture });
+    if (resolvePicture) show(draftedPage(page, drafts, now), { now, taken, resolvePicture });
   });
 
   const draftedId = drafts.block?.id ?? (drafts.profile ? "profile" : null);
