@@ -10,7 +10,7 @@ import {
   useMemo,
   useRef,
 } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import type { RowLook } from "../row-look";
@@ -24,7 +24,7 @@ import { Slot, SlotsContext } from "./slot";
 import { useCarrying } from "./use-carrying";
 import { useDragGesture } from "./use-drag-gesture";
 import { useListFrame } from "./use-list-frame";
-import { useListKeyboard } from "./use-list-keyboard";
+import { useBrowserList } from "./use-browser-list";
 
 // Or the list would scroll after whichever row was first on screen when that row is moved.
 const STAYS_PUT = { disabled: true };
@@ -62,7 +62,7 @@ export function BlockList({
   const { rows, carried } = carrying;
   const { gesture, cardY, gap } = useDragGesture(frame, pitch, carrying, canDrag);
   const slots = useMemo(() => ({ rows, carried, gap, pitch }), [rows, carried, gap, pitch]);
-  const onDrawn = useListKeyboard({ container, rows, carried, actions });
+  const onDrawn = useBrowserList(container, { rows, carried, actions });
 
   useEffect(() => {
     if (query) frame.list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -107,7 +107,7 @@ export function BlockList({
               </View>
             }
             ListEmptyComponent={empty}
-            contentContainerStyle={listPadding}
+            contentContainerStyle={styles.content}
             maintainVisibleContentPosition={STAYS_PUT}
             keyboardShouldPersistTaps="handled"
             onContentSizeChange={(_width, height) => frame.contentHeight.set(height)}
@@ -124,4 +124,7 @@ export function BlockList({
   );
 }
 
-const styles = StyleSheet.create({ container: { flex: 1 } });
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  content: { ...listPadding, ...Platform.select({ web: { overflowAnchor: "none" } }) },
+});

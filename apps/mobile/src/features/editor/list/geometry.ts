@@ -3,6 +3,8 @@ import { useWindowDimensions } from "react-native";
 import { Easing } from "react-native-reanimated";
 
 export const ROW_GAP_PT = space.sm;
+// Less than a scroller needs, so a touch on a handle is always a drag.
+export const LIFTS_AFTER_PT = 3;
 export const SLIDE = { duration: DURATION_MS.base, easing: Easing.out(Easing.cubic) };
 export const SETTLE = { ...SLIDE, duration: DURATION_MS.quick };
 

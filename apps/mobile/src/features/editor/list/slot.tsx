@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, type Ref } from "react";
+import { createContext, type ReactNode, type Ref, useState } from "react";
 import type { View, ViewProps, ViewStyle } from "react-native";
 import Animated, {
   type SharedValue,
@@ -19,25 +19,34 @@ export const SlotsContext = createContext<Slots | null>(null);
 type Props = Omit<ViewProps, "style"> & { index: number; style: ViewStyle; ref: Ref<View> };
 
 /**
- * A cell of the list, placed by the UI thread alone. Were React to place it and a drag to offset it,
- * the two would change on different frames at the drop, and the rows would jump.
+ * A cell of the list. React places it once, when it is handed a block, and from then on only the UI
+ * thread shifts it. Were both to move it at a drop, they would do so on different frames, and the
+ * rows would jump.
  */
-export function Slot({ index, style: { top: _top, ...style }, ...cell }: Props): ReactNode {
+export function Slot({ index, style, ...cell }: Props): ReactNode {
   const { rows, carried, gap, pitch } = useProvided(SlotsContext, "The rows");
   const id = rows[index]?.id;
   const from = carried?.isHeld ? carried.from : null;
   const isCarried = carried?.block.id === id;
-  const top = useSharedValue(index * pitch);
+  const [home, setHome] = useState({ id, index });
+  if (home.id !== id) setHome({ id, index });
+  const homeIndex = home.index;
+  const shift = useSharedValue(0);
 
   useAnimatedReaction(
-    () => ({ id, y: (from === null ? index : slotOf(index, from, gap.get())) * pitch }),
+    () => {
+      const slot = from === null ? index : slotOf(index, from, gap.get());
+      return { id, y: (slot - homeIndex) * pitch };
+    },
     (now, before) => {
       const isSameRow = now.id === before?.id;
       if (isSameRow && now.y === before?.y) return;
-      top.set(isSameRow && !isCarried ? withTiming(now.y, SLIDE) : now.y);
+      shift.set(isSameRow && !isCarried ? withTiming(now.y, SLIDE) : now.y);
     },
   );
-  const placed = useAnimatedStyle(() => ({ top: top.get() }));
+  // A margin and no transform, since Android's screen reader orders views by their layout.
+  const shifted = useAnimatedStyle(() => ({ marginTop: shift.get() }));
+  const placed = { top: homeIndex * pitch, opacity: isCarried ? 0 : 1 };
 
-  return <Animated.View {...cell} style={[style, { opacity: isCarried ? 0 : 1 }, placed]} />;
+  return <Animated.View {...cell} style={[style, placed, shifted]} />;
 }

@@ -10,13 +10,11 @@ import {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { SETTLE, within } from "./geometry";
+import { LIFTS_AFTER_PT, ROW_GAP_PT, SETTLE, within } from "./geometry";
 import type { Carrying } from "./use-carrying";
 import { type Finger, useEdgeScroll } from "./use-edge-scroll";
 import type { ListFrame } from "./use-list-frame";
 
-// Less than a scroller needs, so a touch on a handle is always a drag.
-const LIFTS_AFTER_PT = 3;
 const HANDLE_COLUMN = { left: -listPadding.paddingHorizontal, width: TOUCH_PT };
 
 function tick(): void {
@@ -57,7 +55,7 @@ export function useDragGesture(
 
     function followFinger(y: number): void {
       "worklet";
-      cardY.set(within(y - grip.get().offset, -pitch / 3, height.get() - (pitch * 2) / 3));
+      cardY.set(within(y - grip.get().offset, 0, height.get() - pitch + ROW_GAP_PT));
       const over = within(Math.round(rowsDown(cardY.get())), 0, lastIndex.get());
       if (over !== gap.get()) scheduleOnRN(tick);
       gap.set(over);
