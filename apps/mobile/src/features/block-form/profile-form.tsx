@@ -3,6 +3,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
+import { AssistField } from "../assist/assist-field";
 import { DraftPreview } from "../preview/draft-preview";
 import { useProfileDraft } from "../preview/drafts";
 import { FormPicture, FormText } from "./controlled-fields";
@@ -37,6 +38,7 @@ export function ProfileForm({ page, onSave, onClose }: Props): ReactNode {
       <FormPicture control={form.control} name="avatarUrl" label="Photo" shape="round" />
       <FormText control={form.control} name="title" label="Title" />
       <FormText control={form.control} name="bio" label="Bio" multiline />
+      <AssistField control={form.control} name="bio" kind="bio" page={page} />
     </FormSheet>
   );
 }

@@ -92,6 +92,11 @@ export class BlockEdits {
     };
   }
 
+  /** Deals these blocks' places out again in this order, and leaves the others be. */
+  deal(order: string[]): Done["undo"] {
+    return this.sync.edit({ kind: "moveBlocks", move: { order } });
+  }
+
   setHidden(ids: readonly string[], hidden: boolean): Done | null {
     const blocks = this.find(ids).filter((block) => block.hidden !== hidden);
     return this.changeEach(blocks, { hidden }, hidden ? "Hid" : "Showing");

@@ -32,11 +32,14 @@ export function ProfileCard({ page, onEdit }: { page: Page; onEdit(): void }): R
   return (
     <Group>
       <ListRow
-        label={`Edit profile: ${page.title}, ${bio}`}
         title={page.title}
         subtitle={bio}
         leading={<Avatar uri={photo} initial={initialOf(page.title)} seed={page.id} />}
-        trailing={<Icon name="pencil" tone="muted" />}
+        trailing={
+          <Row role="img" aria-label="Edit profile">
+            <Icon name="pencil" tone="muted" />
+          </Row>
+        }
         onPress={onEdit}
       />
       {page.status === "published" && mayShare && <LiveLink page={page} />}

@@ -11,6 +11,7 @@ import { isSameDay } from "date-fns/isSameDay";
 import { isSameYear } from "date-fns/isSameYear";
 
 import { kindOf } from "../block-form/block-kinds";
+import { tapsLine, useBlockTaps } from "../stats/use-block-taps";
 import { useIsCramped } from "./use-is-cramped";
 import { usePageTime } from "./use-page-time";
 
@@ -60,12 +61,18 @@ export function useRowLooks(
   { numbered }: { numbered: boolean },
 ): (block: Block) => RowLook {
   const isCramped = useIsCramped();
+  const taps = useBlockTaps(page.id);
   const now = usePageTime(page);
   const reasons = hiddenReasons(page, now);
 
   function detailOf(block: Block): string {
     const until = block.showUntil && `Until ${when(block.showUntil, page, now)}`;
-    return [until, kindOf(block.type).summary(block.config, page)].filter(Boolean).join(" · ");
+    const { summary, price } = kindOf(block.type);
+    const figures = taps?.get(block.id);
+    const facts = figures?.taps
+      ? [price?.(block.config), tapsLine(figures)]
+      : [summary(block.config, page)];
+    return [until, ...facts].filter(Boolean).join(" · ");
   }
 
   return (block) => {

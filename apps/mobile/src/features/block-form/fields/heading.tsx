@@ -1,5 +1,6 @@
 import { headingBlock } from "@fingerpost/rules/blocks/heading";
 
+import { AssistField } from "../../assist/assist-field";
 import { defineKind } from "../block-kind";
 import { FormText } from "../controlled-fields";
 
@@ -12,7 +13,10 @@ export const headingKind = defineKind<"heading">({
   start: () => ({ title: "" }),
   unfinished: { title: "Your heading" },
   summary: () => "Heading",
-  Fields: ({ form, isNew }) => (
-    <FormText control={form.control} name="title" label="Title" autoFocus={isNew} />
+  Fields: ({ form, page, isNew }) => (
+    <>
+      <FormText control={form.control} name="title" label="Title" autoFocus={isNew} />
+      <AssistField control={form.control} name="title" kind="titles" page={page} />
+    </>
   ),
 });

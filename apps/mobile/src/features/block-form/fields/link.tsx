@@ -3,10 +3,16 @@ import { pastedLinks, suggestedTitle, withLineBreaks } from "@fingerpost/rules/p
 import { shortUrl, urlSchema } from "@fingerpost/rules/urls";
 import { type ReactNode, useRef } from "react";
 
+import { AssistField } from "../../assist/assist-field";
 import { defineKind, type FieldsProps, type TypedConfig } from "../block-kind";
 import { FormPicture, FormText } from "../controlled-fields";
 
-function LinkFields({ form, isNew, onPasteList }: FieldsProps<TypedConfig<"link">>): ReactNode {
+function LinkFields({
+  form,
+  page,
+  isNew,
+  onPasteList,
+}: FieldsProps<TypedConfig<"link">>): ReactNode {
   const before = useRef({ typed: "", suggestion: "" });
 
   function followUrl(typed: string): void {
@@ -38,6 +44,7 @@ function LinkFields({ form, isNew, onPasteList }: FieldsProps<TypedConfig<"link"
         onChangeText={followUrl}
       />
       <FormText control={form.control} name="title" label="Title" />
+      <AssistField control={form.control} name="title" kind="titles" page={page} />
       <FormPicture control={form.control} name="imageUrl" label="Thumbnail" shape="square" />
     </>
   );

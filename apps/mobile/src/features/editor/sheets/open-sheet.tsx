@@ -56,7 +56,7 @@ export function OpenSheet({ sheet, page, editor }: Props): ReactNode {
     case "move":
       return <MoveSheet page={page} ids={sheet.ids} editor={editor} />;
     case "listMenu":
-      return <ListMenu editor={editor} />;
+      return <ListMenu page={page} editor={editor} />;
     case "unsaved":
       return <UnsavedSheet page={page} onClose={close} />;
     default:
