@@ -9,10 +9,10 @@ export async function openForm(visitor: Page, url: string, title = "Classes") {
   await visitor.getByText(title).click();
 }
 
-/** Fills in answers by their fields' labels, and presses Send. */
-export async function sendForm(visitor: Page, answers: Record<string, string>) {
+/** Fills in answers by their fields' labels, and presses the button. */
+export async function sendForm(visitor: Page, answers: Record<string, string>, name = "Send") {
   const opened = visitor.locator("details[open]");
   for (const [label, answer] of Object.entries(answers))
     await opened.getByLabel(label).fill(answer);
-  await opened.getByRole("button", { name: "Send" }).click();
+  await opened.getByRole("button", { name }).click();
 }
