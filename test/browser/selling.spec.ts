@@ -46,7 +46,7 @@ test("a ₹199 product shows once payments are connected, and is paid only on th
   await button(visitor, "Fail").click();
   await expect(visitor.getByText("The payment failed")).toBeVisible();
   await open(`/pages/${id}/sales`);
-  await expect(page.getByTestId("sale")).toContainText(/₹199.*Test.*Awaiting payment/);
+  await expect(page.getByTestId("sale")).toContainText(/₹199.*Test.*Pending/);
 
   await button(visitor, "Pay").click();
   await expect(heading(visitor)).toHaveText("Payment received");

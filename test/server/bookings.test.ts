@@ -40,6 +40,22 @@ test("a free booking confirms at once, in each side's zone and with a calendar f
   expect(await (await fetch(`${made.receiptUrl}/booking.ics`)).text()).toContain(`UID:${made.id}`);
 });
 
+test("a calendar file folds and escapes a long title", async () => {
+  const title = `Clay; ${"मिट्टी🙂".repeat(12)}`;
+  const { receiptUrl } = await (await shopOf(booking({ title }))).book();
+  const file = await (await fetch(`${receiptUrl}/booking.ics`)).text();
+  expect(file.split("\r\n").filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
+  expect(file.replaceAll("\r\n ", "")).toContain(`SUMMARY:${title.replace(";", "\\;")}`);
+});
+
+test("a paid booking's receipt still gives its time once the page is gone", async () => {
+  const shop = await shopOf(booking(PRICE));
+  const made = await shop.book();
+  await pay(made);
+  await shop.api.deletePage({ params: shop.params });
+  expect(await shop.receipt(made.payUrl!)).toContain("18:00–19:00 (UTC)");
+});
+
 test("only an offered time that is still to come can be booked", async () => {
   const shop = await shopOf(booking());
   const refusal = { status: 400, fields: { slotStart: expect.stringContaining("isn't on offer") } };

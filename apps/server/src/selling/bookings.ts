@@ -4,7 +4,7 @@ import { ApiError } from "@fingerpost/contract/errors";
 import type { NewBooking } from "@fingerpost/contract/routes/selling";
 import { type BookingRow, bookings } from "@fingerpost/database/schema/selling";
 import { bookingPrice } from "@fingerpost/rules/blocks/booking";
-import { freeSlots, HOLD_MINUTES, slotEndOf } from "@fingerpost/rules/slots";
+import { formatBookedTime, freeSlots, HOLD_MINUTES, slotEndOf } from "@fingerpost/rules/slots";
 import { MINUTE_MS, timeZoneSchema } from "@fingerpost/rules/time";
 import { and, eq } from "drizzle-orm";
 
@@ -70,15 +70,16 @@ export async function createBooking(context: Context, wanted: NewBooking): Promi
   if (!price) return booked;
 
   try {
-    const goods = {
+    const { payUrl } = await openOrder(context, page, {
       ...price,
       blockId,
+      blockType: "booking",
       bookingId: id,
       name: config.title,
+      delivery: formatBookedTime(booking, booking.timeZone),
       buyerEmail: email,
       receiptToken,
-    };
-    const { payUrl } = await openOrder(context, page, { ...goods, blockType: "booking" });
+    });
     return { ...booked, payUrl };
   } catch (error) {
     await context.db.transaction((transaction) => releaseBooking(transaction, booking));

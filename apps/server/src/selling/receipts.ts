@@ -41,7 +41,8 @@ export function addReceipts(app: FastifyInstance, context: Context): void {
     const { page, order } = sale;
     const document = receiptPage({
       ...sale,
-      delivery: order?.status === "paid" && !order.isTest ? order.delivery : null,
+      delivery:
+        order?.status === "paid" && !order.isTest && !order.refundDue ? order.delivery : null,
       ...(page?.status === "published" && {
         pageUrl: page.url,
         design: allowedDesign(page, page.plan),

@@ -33,9 +33,12 @@ function nextCheck({ status, refundDue, createdAt }: OrderRow, now: Date): Date 
 
 async function checkOrder(context: Context, order: OrderRow, isHeld: boolean): Promise<void> {
   const nextCheckAt = nextCheck(order, context.now());
-  await context.db.update(orders).set({ nextCheckAt }).where(eq(orders.id, order.id));
   const cancel = order.blockType === "booking" && !isHeld;
-  await settleOrder(context, order, { cancel }).catch(providerFailure);
+  try {
+    await settleOrder(context, order, { cancel }).catch(providerFailure);
+  } finally {
+    await context.db.update(orders).set({ nextCheckAt }).where(eq(orders.id, order.id));
+  }
 }
 
 /** Does whatever a lost webhook, a closed tab or an outage left undone. */

@@ -61,7 +61,7 @@ export const orders = pgTable(
     name: text().notNull(),
     amountMinor: integer().notNull(),
     currency: text().$type<Currency>().notNull(),
-    /** A paid link's address or a product's note. */
+    /** A paid link's address, a product's note or a booking's time. */
     delivery: text(),
     buyerEmail: text().notNull(),
     status: text({ enum: ORDER_STATUSES }).notNull().default("created"),

@@ -80,7 +80,7 @@ function NextStep({ order, booking, delivery, receiptUrl }: Receipt): VNode | nu
         Add to calendar
       </a>
     );
-  if (!delivery) return null;
+  if (!delivery || booking) return null;
   if (order?.blockType !== "paidLink") return <Notice tone="info">{delivery}</Notice>;
   return (
     <a class="button" href={safeHref(delivery)}>

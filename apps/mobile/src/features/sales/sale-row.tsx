@@ -3,7 +3,7 @@ import { Card, Pill, Row, Text } from "@fingerpost/ui";
 import type { ReactNode } from "react";
 
 export const STATUSES = {
-  created: { label: "Awaiting payment", tone: "warning" },
+  created: { label: "Pending", tone: "warning" },
   paid: { label: "Paid", tone: "success" },
   failed: { label: "Failed", tone: "danger" },
   refunded: { label: "Refunded", tone: "neutral" },
