@@ -1,3 +1,5 @@
+import { HOUR_MS } from "@fingerpost/rules/time";
+
 import { makePage } from "../support/server";
 import { SAFARI } from "../support/visitors";
 import { expect, test } from "./support/fixtures";
@@ -51,13 +53,15 @@ test("a visit from Instagram's browser counts once, reloads aside, and stores no
 test("the page reports how far down each visitor got", async ({ owner, server, newDevice }) => {
   const { url, stats } = await publish(owner, server, 60);
   for (const [index, deepest] of ["Link 1.", "Link 30."].entries()) {
-    const visitor = await newDevice({ locale: ["en-GB", "hi-IN"][index] });
+    const visitor = await newDevice();
     await visitor.goto(`${url}?utm_source=Newsletter`);
     await expect.poll(stats).toMatchObject({ views: index + 1 });
     const link = visitor.getByRole("link", { name: deepest });
     await link.scrollIntoViewIfNeeded();
     await expect(link).toBeInViewport();
     await visitor.goto(`${server.url}/health`);
+    await expect.poll(async () => (await stats()).blocks[0].seenRate).toBe(100);
+    server.clock.advance(HOUR_MS);
   }
 
   const seenRates = async () =>

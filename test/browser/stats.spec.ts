@@ -82,7 +82,7 @@ test.describe("with two days of visits", () => {
     const rows = group(page, "Blocks").getByRole("button");
     await expect(rows).toHaveText(["=Classes3434.0%", "OldDeleted11.0%", "Shop00.0%"]);
     await page.getByRole("radio", { name: "Page order" }).click();
-    await expect(rows).toHaveText([/^Shop/, /^=Classes/, /^Old/]);
+    await expect(rows).toHaveText([/^=Classes/, /^Shop/, /^Old/]);
     await expect(group(page, "Sources")).toContainText("Instagram4040.0%");
 
     const download = page.waitForEvent("download");

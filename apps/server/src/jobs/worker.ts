@@ -1,3 +1,5 @@
+import { setTimeout as pause } from "node:timers/promises";
+
 import { driverError } from "@fingerpost/database/errors";
 import { sql } from "drizzle-orm";
 import {
@@ -6,6 +8,7 @@ import {
   parseCronItems,
   run,
   runMigrations,
+  type RunnerOptions,
   type SharedOptions,
   type Task,
 } from "graphile-worker";
@@ -14,6 +17,7 @@ import type { Context } from "../context";
 import type { Job } from "./job";
 
 const CONCURRENT_JOBS = 6;
+const RESTART_DELAY_MS = 2_000;
 
 // A killed process would otherwise keep its jobs for four hours.
 const freeAbandonedJobs: Job = {
@@ -59,14 +63,39 @@ export function migrateJobs(context: Context): Promise<void> {
   return runMigrations(workerOptions(context));
 }
 
+/** A runner gives up when it can't record how a job ended, as happens while PostgreSQL is away. */
+async function keepRunning(options: RunnerOptions): Promise<() => Promise<void>> {
+  const stopping = new AbortController();
+  const stopped = new Promise((resolve) => stopping.signal.addEventListener("abort", resolve));
+  let runner = await run(options);
+
+  async function supervise(): Promise<void> {
+    while (!stopping.signal.aborted) {
+      const ended = Promise.allSettled([runner.promise]);
+      await Promise.race([
+        stopped,
+        ended.then(() => pause(RESTART_DELAY_MS, null, { ref: false })),
+      ]);
+      if (!stopping.signal.aborted) runner = await run(options).catch(() => runner);
+    }
+    // It refuses to stop twice.
+    await Promise.allSettled([runner.stop()]);
+  }
+
+  const supervision = supervise();
+  return () => {
+    stopping.abort();
+    return supervision;
+  };
+}
+
 /** Gives the function that stops it. */
-export async function startWorker(
-  context: Context,
-  jobs: Job<never>[],
-): Promise<() => Promise<void>> {
+export function startWorker(context: Context, jobs: Job<never>[]): Promise<() => Promise<void>> {
   const all = [freeAbandonedJobs, clearFailedJobs, ...jobs];
-  const runner = await run({
+  return keepRunning({
     ...workerOptions(context),
+    // Unbatched, a failure to record a job's end is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     concurrency: CONCURRENT_JOBS,
     noHandleSignals: true,
     taskList: Object.fromEntries(all.map((job) => [job.name, taskFor(context, job)])),
@@ -77,5 +106,4 @@ export async function startWorker(
       ),
     ),
   });
-  return () => runner.stop();
 }

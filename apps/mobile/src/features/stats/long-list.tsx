@@ -2,6 +2,8 @@ import { Button } from "@fingerpost/ui";
 import { type ReactNode, useState } from "react";
 
 const MORE_AT_A_TIME = 100;
+/** Fewer than this take less room than the button that would hide them. */
+const FEWEST_HIDDEN = 3;
 
 interface Props<Item> {
   items: readonly Item[];
@@ -11,7 +13,8 @@ interface Props<Item> {
 
 /** Shows the first few of a list, and more on request. */
 export function LongList<Item>({ items, first, children }: Props<Item>): ReactNode {
-  const [shown, setShown] = useState(first);
+  const [wanted, setWanted] = useState(first);
+  const shown = items.length - wanted < FEWEST_HIDDEN ? items.length : wanted;
   const more = Math.min(items.length - shown, MORE_AT_A_TIME);
   return (
     <>
@@ -21,7 +24,7 @@ export function LongList<Item>({ items, first, children }: Props<Item>): ReactNo
           variant="quiet"
           size="sm"
           label={`Show ${more} more`}
-          onPress={() => setShown(shown + MORE_AT_A_TIME)}
+          onPress={() => setWanted(shown + MORE_AT_A_TIME)}
         />
       )}
     </>

@@ -1,6 +1,6 @@
 import type { Page } from "@fingerpost/rules/page";
 import { askOwner, featureRefusal, FEATURES, PLANS } from "@fingerpost/rules/plans";
-import { Button, Group, ListRow } from "@fingerpost/ui";
+import { Group, ListRow, Stack, Tappable, Text } from "@fingerpost/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -24,12 +24,13 @@ export function Origins({ page, stats: { sources, countries } }: Props): ReactNo
           title="Countries"
           ranking={countries}
           note={
-            <Button
-              variant="quiet"
-              size="sm"
-              label="Data by DB-IP"
-              onPress={() => void openLink("https://db-ip.com")}
-            />
+            <Tappable role="link" onPress={() => void openLink("https://db-ip.com")}>
+              <Stack paddingY="md">
+                <Text variant="caption" tone="accent">
+                  IP geolocation by DB-IP
+                </Text>
+              </Stack>
+            </Tappable>
           }
         />
       </>

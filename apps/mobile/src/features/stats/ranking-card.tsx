@@ -1,5 +1,5 @@
 import { percentage } from "@fingerpost/rules/stats/rates";
-import { Card, Row, Text } from "@fingerpost/ui";
+import { Card, Text } from "@fingerpost/ui";
 import type { ReactNode } from "react";
 
 import { LongList } from "./long-list";
@@ -24,17 +24,15 @@ export function RankingCard({ title, ranking, note }: Props): ReactNode {
   if (!most) return null;
   return (
     <Card label={title} gap="xs">
-      <Row justify="between" wrap>
-        <Text variant="label" heading={2}>
-          {title}
-        </Text>
-        {note}
-      </Row>
+      <Text variant="label" heading={2}>
+        {title}
+      </Text>
       <LongList items={rows} first={6}>
         {(row) => (
           <ShareRow key={row.name} {...row} rate={percentage(row.count, total)} most={most} />
         )}
       </LongList>
+      {note}
     </Card>
   );
 }
