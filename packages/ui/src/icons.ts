@@ -10,8 +10,6 @@ import Ban from "lucide-react-native/icons/ban";
 import Bot from "lucide-react-native/icons/bot";
 import Calendar from "lucide-react-native/icons/calendar";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
-import CalendarPlus from "lucide-react-native/icons/calendar-plus";
-import Camera from "lucide-react-native/icons/camera";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Check from "lucide-react-native/icons/check";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
@@ -28,7 +26,6 @@ import Clock from "lucide-react-native/icons/clock";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import Copy from "lucide-react-native/icons/copy";
 import CopyPlus from "lucide-react-native/icons/copy-plus";
-import CreditCard from "lucide-react-native/icons/credit-card";
 import Crown from "lucide-react-native/icons/crown";
 import Download from "lucide-react-native/icons/download";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
@@ -37,19 +34,15 @@ import ExternalLink from "lucide-react-native/icons/external-link";
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import FingerprintPattern from "lucide-react-native/icons/fingerprint-pattern";
-import Funnel from "lucide-react-native/icons/funnel";
 import Globe from "lucide-react-native/icons/globe";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
 import HandCoins from "lucide-react-native/icons/hand-coins";
-import Hash from "lucide-react-native/icons/hash";
 import Heading from "lucide-react-native/icons/heading";
-import Heart from "lucide-react-native/icons/heart";
 import Image from "lucide-react-native/icons/image";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import Inbox from "lucide-react-native/icons/inbox";
 import Info from "lucide-react-native/icons/info";
 import KeyRound from "lucide-react-native/icons/key-round";
-import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import Link from "lucide-react-native/icons/link";
 import Link2Off from "lucide-react-native/icons/link-2-off";
 import List from "lucide-react-native/icons/list";
@@ -60,11 +53,8 @@ import Lock from "lucide-react-native/icons/lock";
 import LockKeyhole from "lucide-react-native/icons/lock-keyhole";
 import LogOut from "lucide-react-native/icons/log-out";
 import Mail from "lucide-react-native/icons/mail";
-import MapPin from "lucide-react-native/icons/map-pin";
 import MessageSquare from "lucide-react-native/icons/message-square";
-import Minus from "lucide-react-native/icons/minus";
 import Monitor from "lucide-react-native/icons/monitor";
-import MousePointerClick from "lucide-react-native/icons/mouse-pointer-click";
 import Palette from "lucide-react-native/icons/palette";
 import Pencil from "lucide-react-native/icons/pencil";
 import Phone from "lucide-react-native/icons/phone";
@@ -73,7 +63,6 @@ import QrCode from "lucide-react-native/icons/qr-code";
 import Receipt from "lucide-react-native/icons/receipt";
 import Redo2 from "lucide-react-native/icons/redo-2";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
-import Repeat from "lucide-react-native/icons/repeat";
 import Rocket from "lucide-react-native/icons/rocket";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Rows3 from "lucide-react-native/icons/rows-3";
@@ -81,7 +70,6 @@ import Search from "lucide-react-native/icons/search";
 import Send from "lucide-react-native/icons/send";
 import Settings2 from "lucide-react-native/icons/settings-2";
 import Share from "lucide-react-native/icons/share";
-import Share2 from "lucide-react-native/icons/share-2";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import ShoppingBag from "lucide-react-native/icons/shopping-bag";
 import Signpost from "lucide-react-native/icons/signpost";
@@ -91,14 +79,10 @@ import SquareStack from "lucide-react-native/icons/square-stack";
 import Table from "lucide-react-native/icons/table";
 import TextAlignStart from "lucide-react-native/icons/text-align-start";
 import Trash2 from "lucide-react-native/icons/trash-2";
-import TrendingDown from "lucide-react-native/icons/trending-down";
-import TrendingUp from "lucide-react-native/icons/trending-up";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import Type from "lucide-react-native/icons/type";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import Unplug from "lucide-react-native/icons/unplug";
-import Upload from "lucide-react-native/icons/upload";
-import User from "lucide-react-native/icons/user";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import Wallet from "lucide-react-native/icons/wallet";
@@ -118,8 +102,6 @@ export const icons = {
   bot: Bot,
   calendar: Calendar,
   "calendar-clock": CalendarClock,
-  "calendar-plus": CalendarPlus,
-  camera: Camera,
   "chart-column": ChartColumn,
   check: Check,
   "chevron-down": ChevronDown,
@@ -136,7 +118,6 @@ export const icons = {
   "cloud-off": CloudOff,
   copy: Copy,
   "copy-plus": CopyPlus,
-  "credit-card": CreditCard,
   crown: Crown,
   download: Download,
   ellipsis: Ellipsis,
@@ -145,19 +126,15 @@ export const icons = {
   eye: Eye,
   "eye-off": EyeOff,
   "fingerprint-pattern": FingerprintPattern,
-  funnel: Funnel,
   globe: Globe,
   "grip-vertical": GripVertical,
   "hand-coins": HandCoins,
-  hash: Hash,
   heading: Heading,
-  heart: Heart,
   image: Image,
   "image-plus": ImagePlus,
   inbox: Inbox,
   info: Info,
   "key-round": KeyRound,
-  "layout-grid": LayoutGrid,
   link: Link,
   "link-2-off": Link2Off,
   list: List,
@@ -168,11 +145,8 @@ export const icons = {
   "lock-keyhole": LockKeyhole,
   "log-out": LogOut,
   mail: Mail,
-  "map-pin": MapPin,
   "message-square": MessageSquare,
-  minus: Minus,
   monitor: Monitor,
-  "mouse-pointer-click": MousePointerClick,
   palette: Palette,
   pencil: Pencil,
   phone: Phone,
@@ -181,7 +155,6 @@ export const icons = {
   receipt: Receipt,
   "redo-2": Redo2,
   "refresh-cw": RefreshCw,
-  repeat: Repeat,
   rocket: Rocket,
   "rotate-ccw": RotateCcw,
   "rows-3": Rows3,
@@ -189,7 +162,6 @@ export const icons = {
   send: Send,
   "settings-2": Settings2,
   share: Share,
-  "share-2": Share2,
   "shield-check": ShieldCheck,
   "shopping-bag": ShoppingBag,
   signpost: Signpost,
@@ -199,14 +171,10 @@ export const icons = {
   table: Table,
   "text-align-start": TextAlignStart,
   "trash-2": Trash2,
-  "trending-down": TrendingDown,
-  "trending-up": TrendingUp,
   "triangle-alert": TriangleAlert,
   type: Type,
   "undo-2": Undo2,
   unplug: Unplug,
-  upload: Upload,
-  user: User,
   "user-plus": UserPlus,
   users: Users,
   wallet: Wallet,

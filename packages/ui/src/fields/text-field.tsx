@@ -67,7 +67,7 @@ export function TextField({
           aria-label={label}
           aria-invalid={!!error}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.outline}
+          placeholderTextColor={colors.muted}
           {...KINDS[kind]}
           secureTextEntry={isSecret && !revealed}
           {...input}

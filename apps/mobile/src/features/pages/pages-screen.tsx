@@ -10,9 +10,11 @@ import {
   Skeleton,
   useIsWide,
 } from "@fingerpost/ui";
+import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
+import { useOnline } from "../../lib/online";
 import { QueryView } from "../../lib/query-view";
 import { serverNow } from "../../lib/server-clock";
 import { useUser } from "../../lib/session";
@@ -26,6 +28,8 @@ const MOST_IN_ONE_COLUMN = 4;
 export function PagesScreen(): ReactNode {
   const user = useUser();
   const pages = usePages();
+  const pull = useMutation({ mutationFn: () => pages.refetch() });
+  const online = useOnline();
   const isWide = useIsWide();
   const [isCreating, setCreating] = useState(false);
 
@@ -58,6 +62,8 @@ export function PagesScreen(): ReactNode {
           />
         </Row>
       }
+      refreshing={pull.isPending && online}
+      onRefresh={() => pull.mutate()}
       footer={!isWide && newPageButton}
     >
       <PlanNotice />

@@ -34,10 +34,20 @@ function Totals({ stats }: { stats: BlockStats }): ReactNode {
     <>
       <Row gap="sm" wrap>
         <Stat label="Taps" value={figure(taps)} change={countChange(taps, previous.taps)} />
-        <Stat label="Click-through" value={formatRate(rate)} change={rateChange(rate, previous.clickThroughRate, base)} />
-        <Stat label="Seen by" value={`${Math.round(seenRate)}%`} change={rateChange(seenRate, previous.seenRate, base)} />
+        <Stat
+          label="Click-through"
+          value={formatRate(rate)}
+          change={rateChange(rate, previous.clickThroughRate, base)}
+        />
+        <Stat
+          label="Seen by"
+          value={`${Math.round(seenRate)}%`}
+          change={rateChange(seenRate, previous.seenRate, base)}
+        />
       </Row>
-      {viewsWhileShown > 0 && viewsWhileShown < stats.views && <Notes lines={[whileShown(stats)]} />}
+      {viewsWhileShown > 0 && viewsWhileShown < stats.views && (
+        <Notes lines={[whileShown(stats)]} />
+      )}
       {rate > 100 && <Notes lines={[OVER_100_PERCENT]} />}
     </>
   );
@@ -70,7 +80,12 @@ export function BlockStatsScreen(): ReactNode {
             <RankingCard title="Networks" ranking={stats.networks} />
             {page && <Origins page={page} stats={stats} />}
             {block && (
-              <Button label="Edit block" icon="pencil" variant="secondary" onPress={() => router.dismissTo(`/pages/${pageId}?block=${blockId}`)} />
+              <Button
+                label="Edit block"
+                icon="pencil"
+                variant="secondary"
+                onPress={() => router.dismissTo(`/pages/${pageId}?block=${blockId}`)}
+              />
             )}
           </>
         )}

@@ -27,16 +27,21 @@ export function BlocksCard({ blocks, onOpen }: Props): ReactNode {
         <Text variant="label" heading={2}>
           Blocks
         </Text>
-        {blocks.length > 1 && <Segmented compact label="Order" options={ORDERS} value={order} onChange={setOrder} />}
+        {blocks.length > 1 && (
+          <Segmented compact label="Order" options={ORDERS} value={order} onChange={setOrder} />
+        )}
       </Row>
       {blocks.length === 0 && <Text tone="muted">Add a link, and its taps will show here.</Text>}
       <LongList items={order === "taps" ? byTaps : blocks} first={20}>
         {(block) => (
-          <Tappable
-            key={block.blockId}
-            onPress={() => onOpen(block.blockId)}
-          >
-            <ShareRow name={block.title} tag={STATE_LABELS[block.state]} count={block.taps} rate={block.clickThroughRate} most={most} />
+          <Tappable key={block.blockId} onPress={() => onOpen(block.blockId)}>
+            <ShareRow
+              name={block.title}
+              tag={STATE_LABELS[block.state]}
+              count={block.taps}
+              rate={block.clickThroughRate}
+              most={most}
+            />
           </Tappable>
         )}
       </LongList>

@@ -11,12 +11,16 @@ interface Overlay {
 }
 
 function overlayOf({ views, blocks }: PageStats): Overlay {
-  if (views === 0) return { labels: undefined, caption: `No visits in the last ${USUAL_RANGE} days` };
+  if (views === 0)
+    return { labels: undefined, caption: `No visits in the last ${USUAL_RANGE} days` };
   const labels = blocks.map(({ blockId, seenRate, clickThroughRate }) => {
     const text = `Seen ${Math.round(seenRate)}% · Tapped ${formatRate(clickThroughRate)}`;
     return [blockId, { text, share: seenRate / 100 }];
   });
-  return { labels: Object.fromEntries(labels), caption: `${countOf(views, "view")} in the last ${USUAL_RANGE} days` };
+  return {
+    labels: Object.fromEntries(labels),
+    caption: `${countOf(views, "view")} in the last ${USUAL_RANGE} days`,
+  };
 }
 
 /** What the preview lays over its blocks while its Stats switch is on. */

@@ -18,6 +18,9 @@ export function useBlockTaps(pageId: string): Map<string, BlockRow> | undefined 
   return useMemo(() => (rows ? new Map(rows.map((row) => [row.blockId, row])) : undefined), [rows]);
 }
 
-export function tapsLine({ taps, clickThroughRate }: Pick<BlockRow, "taps" | "clickThroughRate">): string {
+export function tapsLine({
+  taps,
+  clickThroughRate,
+}: Pick<BlockRow, "taps" | "clickThroughRate">): string {
   return `${countOf(taps, "tap")} · ${formatRate(clickThroughRate)}`;
 }
