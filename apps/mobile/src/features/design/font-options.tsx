@@ -6,7 +6,7 @@ import { Option, Options } from "./option";
 import { Specimen } from "./specimen";
 import type { Designer } from "./use-design";
 
-const LETTERS_PT = 28;
+const LETTERS_PT = 26;
 
 export function FontOptions({ designer }: { designer: Designer }): ReactNode {
   const { colors } = useTheme();
@@ -16,7 +16,7 @@ export function FontOptions({ designer }: { designer: Designer }): ReactNode {
         <Option
           key={font}
           name={FONTS[font].name}
-          shape={1.7}
+          shape={1.4}
           selected={font === designer.shown.font}
           planNeeded={designer.planNeeded({ font })}
           onPress={() => designer.choose({ font })}

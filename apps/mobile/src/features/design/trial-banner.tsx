@@ -6,12 +6,14 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useUser } from "../../lib/session";
+import { useIsCramped } from "../editor/use-is-cramped";
 import type { Designer } from "./use-design";
 
 /** Says that the preview holds choices that visitors don't get, and what would change that. */
 export function TrialBanner({ page, designer }: { page: Page; designer: Designer }): ReactNode {
   const { tried, planNeeded, choose, stopTrying } = designer;
   const paysForPlan = useUser().id === page.ownerId;
+  const isCramped = useIsCramped();
   const names = [
     tried.font && FONTS[tried.font].name,
     tried.background?.kind === "animated" && MOVING_BACKGROUNDS[tried.background.value].name,
@@ -38,8 +40,8 @@ export function TrialBanner({ page, designer }: { page: Page; designer: Designer
     <Banner
       tone="accent"
       icon="lock"
-      title={reason}
-      message={paysForPlan ? "Preview only, not saved." : `Preview only. Ask ${page.ownerEmail}.`}
+      title={isCramped ? `Needs ${plan}` : reason}
+      message={paysForPlan ? "Preview only" : `Preview only. Ask ${page.ownerEmail}.`}
       action={paysForPlan ? { label: "See plans", onPress: seePlans } : undefined}
       onDismiss={stopTrying}
     />

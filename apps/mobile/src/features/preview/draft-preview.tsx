@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { usePage } from "../../lib/edits/use-page";
 import { PreviewWindow } from "./preview-window";
 
-const STRIP_HEIGHT_PT = 168;
+const STRIP_HEIGHT_PT = 176;
 
 /** The part of the page that a form is changing, for the top of its sheet on a phone. */
 export function DraftPreview({ pageId }: { pageId: string }): ReactNode {

@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { LivePage } from "./live-page";
 import { PHONE_WIDTH_PX, Viewport } from "./viewport";
 
-const WINDOW_WIDTH_PT = 248;
+const WINDOW_WIDTH_PT = 232;
 
 interface Props {
   page: Page;
