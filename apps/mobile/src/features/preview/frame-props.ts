@@ -8,6 +8,8 @@ export interface FrameProps {
   ref: Ref<FrameHandle>;
   /** Whether the Tab key walks through the page's links. */
   tabbable: boolean;
+  /** The page's colour, which shows until the page does. */
+  ground: string;
   onMessage(text: string): void;
 }
 

@@ -1,6 +1,5 @@
 import { PREVIEW_SHELL } from "@fingerpost/renderer/preview/shell";
 import { type ReactNode, type Ref, useReducer } from "react";
-import { StyleSheet } from "react-native";
 import { WebView } from "react-native-webview";
 
 import { FRAME_TITLE, type FrameProps } from "./frame-props";
@@ -9,7 +8,7 @@ const SOURCE = { html: PREVIEW_SHELL };
 // An address that is off this list would be opened in the phone's browser without asking us.
 const ASK_ABOUT = ["*"];
 
-export function Frame({ ref, onMessage }: FrameProps): ReactNode {
+export function Frame({ ref, ground, onMessage }: FrameProps): ReactNode {
   // The system ends a web view's process when memory is short. A new one asks for the page again.
   const [life, restart] = useReducer((lives: number) => lives + 1, 0);
   return (
@@ -29,9 +28,7 @@ export function Frame({ ref, onMessage }: FrameProps): ReactNode {
       setBuiltInZoomControls={false}
       textZoom={100}
       nestedScrollEnabled
-      style={styles.frame}
+      style={{ backgroundColor: ground }}
     />
   );
 }
-
-const styles = StyleSheet.create({ frame: { backgroundColor: "transparent" } });

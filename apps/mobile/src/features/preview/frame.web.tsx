@@ -3,9 +3,10 @@ import { type ReactNode, useImperativeHandle, useLayoutEffect, useRef } from "re
 
 import { FRAME_TITLE, type FrameProps } from "./frame-props";
 
-const FILL = { width: "100%", height: "100%", border: 0 };
+// An empty frame is painted white unless its colour scheme is that of the document in it.
+const FILL = { width: "100%", height: "100%", border: 0, colorScheme: "light" };
 
-export function Frame({ ref, tabbable, onMessage }: FrameProps): ReactNode {
+export function Frame({ ref, tabbable, ground, onMessage }: FrameProps): ReactNode {
   const iframe = useRef<HTMLIFrameElement>(null);
 
   // A sandboxed frame has no origin to name.
@@ -30,7 +31,7 @@ export function Frame({ ref, tabbable, onMessage }: FrameProps): ReactNode {
       tabIndex={tabbable ? undefined : -1}
       sandbox="allow-scripts"
       srcDoc={PREVIEW_SHELL}
-      style={FILL}
+      style={{ ...FILL, backgroundColor: ground }}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { BlockLabels } from "@fingerpost/renderer/preview/messages";
+import { paletteOf } from "@fingerpost/rules/design/palette";
 import { picturesIn } from "@fingerpost/rules/media";
 import type { Page } from "@fingerpost/rules/page";
 import { useQueryClient } from "@tanstack/react-query";
@@ -44,5 +45,12 @@ export function LivePage({ page, asOf, labels, onTap }: Props): ReactNode {
   useLayoutEffect(() => reveal(draftedId), [reveal, draftedId]);
   useLayoutEffect(() => label(labels ?? null), [label, labels]);
 
-  return <Frame ref={connect} tabbable={Boolean(onTap)} onMessage={receive} />;
+  return (
+    <Frame
+      ref={connect}
+      ground={paletteOf(page).page}
+      tabbable={Boolean(onTap)}
+      onMessage={receive}
+    />
+  );
 }
