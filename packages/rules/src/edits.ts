@@ -106,7 +106,7 @@ export function inOrder<Row extends Placed & { deleted: boolean }>(
   return [...byId.values()].filter((block) => !block.deleted).sort(byPlace);
 }
 
-export function positioned(blocks: readonly Block[]): Block[] {
+function positioned(blocks: readonly Block[]): Block[] {
   return inOrder(blocks).map((block, position) =>
     block.position === position ? block : { ...block, position },
   );
