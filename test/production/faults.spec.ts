@@ -1,3 +1,6 @@
+import { once } from "node:events";
+import { createServer } from "node:net";
+
 import { findFreePort } from "@fingerpost/dev/ports";
 import { expect, test } from "@playwright/test";
 
@@ -10,12 +13,16 @@ import { startMixedLoad } from "./mixed-load";
 
 const cleanUps: (() => Promise<unknown>)[] = [];
 
+test.skip(
+  !POSTGRES_PROGRAMS,
+  "These need PostgreSQL's initdb, to make a server that they can crash",
+);
+
 test.afterEach(async () => {
   for (const cleanUp of cleanUps.splice(0).toReversed()) await cleanUp();
 });
 
 test("nothing answered as saved is lost when a server, the database and mail fail in turn", async () => {
-  test.skip(!POSTGRES_PROGRAMS, "This needs PostgreSQL's initdb, to make a server it can crash");
   test.slow();
 
   const cluster = await startCluster();
@@ -80,4 +87,30 @@ test("nothing answered as saved is lost when a server, the database and mail fai
     expect(taps).toBeGreaterThanOrEqual(saved.tap.length);
     expect(taps).toBeLessThanOrEqual(saved.tap.length + unanswered.tap.length);
   }
+});
+
+test("a server outlives a job that ends while PostgreSQL is down, and runs the next", async () => {
+  const cluster = await startCluster();
+  const mail = await createMailServer();
+  cleanUps.push(cluster.remove, mail.stop);
+  const server = await spawnServer(
+    [BUILT_SERVER],
+    await requiredSettings(cluster.databaseUrl, mail),
+  );
+  cleanUps.push(server.stop);
+
+  // A mail server that never answers holds the job open.
+  const silent = createServer().listen(Number(new URL(mail.url).port), "127.0.0.1");
+  const [[connection]] = await Promise.all([
+    once(silent, "connection"),
+    beginSignUp(server.url, mail),
+  ]);
+  await cluster.crash();
+  connection.destroy();
+  await once(silent.close(), "close");
+  await expect.poll(server.output).toMatch(/Failed task.*send-code/);
+
+  await Promise.all([cluster.start(), mail.start()]);
+  const { api, email } = await signUp(server.url, mail);
+  expect(await api.getAccount()).toMatchObject({ email });
 });
