@@ -4,6 +4,7 @@ import { STEPS } from "../steps";
 import { LIFTS_AFTER_PT } from "./geometry";
 import type { ListState } from "./use-browser-list";
 
+const SLOT = '[data-testid="block-slot"]';
 const ROW = '[data-testid="block-row"]';
 const HANDLE = '[data-testid="block-handle"]';
 const AT_REST_AFTER_MS = 150;
@@ -77,7 +78,7 @@ export function keepReadingOrder({ element, state, listening }: BrowserList): ()
   function sortCells(): void {
     const { rows, carried } = state();
     const drawn = new Map(
-      [...element.querySelectorAll(ROW)].map((row) => [row.id, row.parentElement]),
+      [...element.querySelectorAll(ROW)].map((row) => [row.id, row.closest(SLOT)]),
     );
     const cells = rows.flatMap(({ id }) => drawn.get(id) ?? []);
     if (carried || [...drawn.values()].every((cell, index) => cell === cells[index])) return;

@@ -48,5 +48,5 @@ export function Slot({ index, style, ...cell }: Props): ReactNode {
   const shifted = useAnimatedStyle(() => ({ marginTop: shift.get() }));
   const placed = { top: homeIndex * pitch, opacity: isCarried ? 0 : 1 };
 
-  return <Animated.View {...cell} style={[style, placed, shifted]} />;
+  return <Animated.View {...cell} testID="block-slot" style={[style, placed, shifted]} />;
 }
