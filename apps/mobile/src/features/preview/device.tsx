@@ -10,7 +10,7 @@ const PHONE_HEIGHT_PT = 844;
 const PHONE_RADIUS_PT = 40;
 
 /** `own` is the phone in the owner's hand, which needs no picture of a phone around it. */
-export type DeviceKind = "phone" | "desktop" | "own";
+type DeviceKind = "phone" | "desktop" | "own";
 
 const MIN_WIDTH_PX = { phone: PHONE_WIDTH_PX, desktop: DESKTOP_WIDTH_PX, own: 0 };
 
