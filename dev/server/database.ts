@@ -8,6 +8,7 @@ export const DEV_DATABASE_URL = process.env.DATABASE_URL || "postgres://localhos
 
 /** The address of another database on the same server. */
 export function databaseUrlFor(name: string, url = DEV_DATABASE_URL): string {
+  if (!URL.canParse(url)) throw databaseRefusal(url, new Error("not an address"));
   return Object.assign(new URL(url), { pathname: `/${name}` }).href;
 }
 
