@@ -1,4 +1,5 @@
 const DOUBLE_TAP_MS = 1000;
+const REPEAT_WINDOW_MS = 30 * 60_000;
 const MIDDLE_BUTTON = 1;
 
 const { page: pageId, arrangement } = document.querySelector("main")?.dataset ?? {};
@@ -11,7 +12,7 @@ const arrival = {
 
 let depth = 0;
 let reportedDepth = 0;
-let isViewed = false;
+let viewedAt = 0;
 let lastTap: { target: Element; at: number } | undefined;
 
 function count(event: object): void {
@@ -19,14 +20,17 @@ function count(event: object): void {
 }
 
 function reportDepth(): void {
-  if (isViewed && depth > reportedDepth) count({ kind: "seen", depth: (reportedDepth = depth) });
+  if (viewedAt && depth > reportedDepth) count({ kind: "seen", depth: (reportedDepth = depth) });
 }
 
 // A page that is prerendered, or opened in a tab behind, is hidden until someone looks at it.
 function followVisibility(): void {
   if (document.hidden) return reportDepth();
-  if (!isViewed) count({ kind: "view" });
-  isViewed = true;
+  // Coming back to the open page much later is a new visit.
+  if (Date.now() - viewedAt < REPEAT_WINDOW_MS) return;
+  viewedAt = Date.now();
+  reportedDepth = 0;
+  count({ kind: "view" });
 }
 
 function countTap(event: MouseEvent): void {
