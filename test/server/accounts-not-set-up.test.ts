@@ -53,7 +53,7 @@ test("Apple's settings are taken whole or not at all", () => {
     APPLE_SIGN_IN_TEAM_ID: "T",
     APPLE_SIGN_IN_KEY_ID: "K",
   };
-  expect(() => accountServices(some)).toThrow("Sign-in with Apple also needs");
+  expect(() => accountServices(some)).toThrow("also needs APPLE_SIGN_IN_KEY.");
 
   const { privateKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
   const oneLine = String(privateKey.export({ type: "pkcs8", format: "pem" })).replaceAll(

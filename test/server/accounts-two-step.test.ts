@@ -2,9 +2,10 @@ import assert from "node:assert/strict";
 import { randomInt } from "node:crypto";
 
 import { MINUTE_MS } from "@fingerpost/rules/time";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test } from "vitest";
 
 import { checkedApi } from "../support/checked-api";
+import { spawnServerBeside } from "../support/server-beside";
 import { sharedServer } from "../support/shared-server";
 import { databaseText, otherThan, signInSteps } from "../support/sign-in";
 
@@ -81,8 +82,10 @@ describe("a code", () => {
     expect(await finish(step)).toHaveProperty("token");
   });
 
-  test("is checked five times when 30 guesses reach two servers at once", async () => {
-    const twin = checkedApi((await server.twin()).url);
+  test("is checked five times when 30 guesses reach two server processes at once", async () => {
+    const beside = await spawnServerBeside(server);
+    onTestFinished(async () => void (await beside.stop()));
+    const twin = checkedApi(beside.url);
     const { challenge, code } = await answerTo(await (await withTwoStep()).signIn());
     const refusals = await Promise.all(
       Array.from({ length: 30 }, (_, turn) =>

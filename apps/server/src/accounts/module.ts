@@ -19,11 +19,15 @@ export const accountsModule: Module = {
       reply.header("cache-control", "no-store");
       return signInOptions(context);
     });
-    on("signUp", ({ body }) => proposePassword(context, "signUp", body));
-    on("signIn", ({ body }) =>
-      "idToken" in body ? signInWithIdentity(context, body) : signInWithPassword(context, body),
+    on("signUp", ({ body, request }) => proposePassword(context, "signUp", body, request.ip));
+    on("signIn", ({ body, request }) =>
+      "idToken" in body
+        ? signInWithIdentity(context, body)
+        : signInWithPassword(context, body, request.ip),
     );
-    on("resetPassword", ({ body }) => proposePassword(context, "resetPassword", body));
+    on("resetPassword", ({ body, request }) =>
+      proposePassword(context, "resetPassword", body, request.ip),
+    );
     on("submitCode", ({ body }) => submitCode(context, body));
     on("resendCode", ({ body }) => resendCode(context, body.challenge));
     on("signOut", ({ caller }) => closeSession(context, caller.sessionId));
@@ -35,8 +39,8 @@ export const accountsModule: Module = {
     );
     on("deleteAccount", ({ caller }) => deleteAccount(context, caller));
     on("getSecurity", ({ caller }) => loadSecurity(context, caller));
-    on("changePassword", async ({ caller, body }) =>
-      replacePassword(context, caller, await hashInTurn(body.password)),
+    on("changePassword", async ({ caller, body, request }) =>
+      replacePassword(context, caller, await hashInTurn(request.ip, body.password)),
     );
     on("addPhone", ({ caller, body }) =>
       proposePhone(context, caller, twoStepPhoneSchema.parse(body).phone),

@@ -11,7 +11,7 @@ import { queueMail } from "../mail/queue";
 import { authFor } from "./auth";
 import { openChallenge } from "./challenges";
 import { hashInTurn, inHashingTurn } from "./hashing";
-import { passwordTries } from "./limits";
+import { mailsFromNetwork, passwordTries } from "./limits";
 import { askSecondStep, signedIn } from "./sessions";
 import { loadUserRow } from "./users";
 
@@ -33,11 +33,12 @@ async function storedHash(db: Queries, email: string): Promise<string | null | u
 export async function signInWithPassword(
   context: Context,
   { email, password }: Login,
+  ip: string,
 ): Promise<SignInStep> {
   const { db } = context;
   const hash = await storedHash(db, email);
   // Counted inside the turn, so that right passwords sent together don't use up the tries.
-  const { headers, response } = await inHashingTurn(async () => {
+  const { headers, response } = await inHashingTurn(ip, async () => {
     await passwordTries.spend(context, email);
     const opened = await authFor(context).api.signInEmail({
       body: { email, password },
@@ -65,8 +66,10 @@ export async function proposePassword(
   context: Context,
   kind: "signUp" | "resetPassword",
   { email, password }: Login,
+  ip: string,
 ): Promise<Challenge> {
-  const intent = { kind, passwordHash: await hashInTurn(password) };
+  await mailsFromNetwork.spend(context, ip);
+  const intent = { kind, passwordHash: await hashInTurn(ip, password) };
   return openChallenge(context, { email, phone: null, intent });
 }
 

@@ -1,5 +1,3 @@
-import { createPrivateKey } from "node:crypto";
-
 import {
   APPLE_ISSUER,
   type AppleIdentity,
@@ -9,17 +7,7 @@ import { GOOGLE_KEYS_URL, googleIdentity } from "@fingerpost/providers/identity/
 import type { IdentityVerifier } from "@fingerpost/providers/identity/verifier";
 import * as z from "zod";
 
-import type { SettingsOf } from "../settings-shape";
-import { StartError } from "../start-error";
-
-const privateKeySchema = z.string().transform((pem, check) => {
-  try {
-    return createPrivateKey(pem.replaceAll("\\n", "\n"));
-  } catch {
-    check.addIssue("must be the text of a private key file");
-    return z.NEVER;
-  }
-});
+import { allOrNone, privateKeySchema, type SettingsOf } from "../settings-shape";
 
 export const accountSettings = {
   GOOGLE_WEB_CLIENT_ID: z.string().optional(),
@@ -47,21 +35,22 @@ function google(settings: AccountSettings): IdentityVerifier | undefined {
   return googleIdentity({ clientIds, keysUrl: GOOGLE_KEYS_URL });
 }
 
-function apple({
-  APPLE_SIGN_IN_BUNDLE_ID: ios,
-  APPLE_SIGN_IN_SERVICES_ID: web,
-  APPLE_SIGN_IN_TEAM_ID: teamId,
-  APPLE_SIGN_IN_KEY_ID: keyId,
-  APPLE_SIGN_IN_KEY: privateKey,
-}: AccountSettings): AppleIdentity | undefined {
-  if (!ios && !web) return undefined;
-  if (!teamId || !keyId || !privateKey) {
-    throw new StartError(
-      "Sign-in with Apple also needs APPLE_SIGN_IN_TEAM_ID, APPLE_SIGN_IN_KEY_ID and APPLE_SIGN_IN_KEY.",
-    );
-  }
-  const clientIds = { ios, web, android: web };
-  return appleIdentity({ baseUrl: APPLE_ISSUER, clientIds, teamId, keyId, privateKey });
+function apple(settings: AccountSettings): AppleIdentity | undefined {
+  const { APPLE_SIGN_IN_BUNDLE_ID: ios, APPLE_SIGN_IN_SERVICES_ID: web } = settings;
+  const given = allOrNone(settings, [
+    web ? "APPLE_SIGN_IN_SERVICES_ID" : "APPLE_SIGN_IN_BUNDLE_ID",
+    "APPLE_SIGN_IN_TEAM_ID",
+    "APPLE_SIGN_IN_KEY_ID",
+    "APPLE_SIGN_IN_KEY",
+  ]);
+  if (!given) return undefined;
+  return appleIdentity({
+    baseUrl: APPLE_ISSUER,
+    clientIds: { ios, web, android: web },
+    teamId: given.APPLE_SIGN_IN_TEAM_ID,
+    keyId: given.APPLE_SIGN_IN_KEY_ID,
+    privateKey: given.APPLE_SIGN_IN_KEY,
+  });
 }
 
 export function accountServices(settings: AccountSettings): AccountServices {

@@ -10,13 +10,13 @@ import type { Context } from "../context";
  */
 export async function acceptInvitations(
   { db }: Context,
-  user: { id: string; email: string },
+  { userId, email }: { userId: string; email: string },
 ): Promise<void> {
   await db.transaction(async (transaction) => {
-    await transaction.update(users).set({ mayBeInvited: false }).where(eq(users.id, user.id));
+    await transaction.update(users).set({ mayBeInvited: false }).where(eq(users.id, userId));
     await transaction
       .update(memberships)
-      .set({ userId: user.id, status: "active" })
-      .where(and(eq(memberships.inviteEmail, user.email), eq(memberships.status, "invited")));
+      .set({ userId, status: "active" })
+      .where(and(eq(memberships.inviteEmail, email), eq(memberships.status, "invited")));
   });
 }

@@ -92,10 +92,11 @@ export const accountRoutes = defineRoutes({
     path: "/auth/sign-in",
     summary: "Sign in; with two-step on, this sends a code",
     access: "public",
-    body: z.discriminatedUnion("provider", [
-      loginSchema.extend({ provider: z.literal("email").optional() }),
-      identityProofSchema,
-    ]),
+    body: z.discriminatedUnion(
+      "provider",
+      [loginSchema.extend({ provider: z.literal("email").optional() }), identityProofSchema],
+      "Send an e-mail address and a password, or a token from Google or Apple",
+    ),
     response: signInStepSchema,
   },
   resetPassword: {

@@ -41,7 +41,7 @@ export function SecurityGroup({ afterSignIn }: { afterSignIn: AfterSignIn }): Re
         <ListRow
           icon="shield-check"
           title="Two-step sign-in"
-          subtitle="Asks for a code each time you sign in"
+          subtitle="Asks for a code as well"
           trailing={
             <Switch
               label="Two-step sign-in"

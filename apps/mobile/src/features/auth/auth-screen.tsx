@@ -1,7 +1,7 @@
 import { Mark, Row, Screen, Stack, Text, useIsWide } from "@fingerpost/ui";
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { goBack } from "../../lib/go-back";
 import { Picture } from "./picture/picture";
 
 /** On wide screens, sets the picture beside a signed-out screen. */
@@ -39,12 +39,7 @@ export function AuthScreen({ children, ...words }: Words & { children: ReactNode
   const isWide = useIsWide();
   return (
     <BesidePicture>
-      <Screen
-        width="narrow"
-        centered={isWide}
-        onBack={() => (router.canGoBack() ? router.back() : router.replace("/welcome"))}
-        actions={<Mark />}
-      >
+      <Screen width="narrow" centered={isWide} onBack={() => goBack("/welcome")} actions={<Mark />}>
         <Headline {...words} />
         {children}
       </Screen>

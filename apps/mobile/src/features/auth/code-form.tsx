@@ -1,3 +1,4 @@
+import { ApiError } from "@fingerpost/contract/errors";
 import type { CodeAnswer } from "@fingerpost/contract/routes/accounts";
 import { CODE_DIGITS, CODE_MINUTES } from "@fingerpost/rules/accounts";
 import { Button, CodeField, Stack, toast } from "@fingerpost/ui";
@@ -5,7 +6,6 @@ import { useMutation } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 
 import { useApi } from "../../lib/api";
-import { hasCode } from "./refusals";
 import { useAttempt } from "./use-attempt";
 
 interface Props {
@@ -22,7 +22,7 @@ export function CodeForm({ challenge, onSubmit }: Props): ReactNode {
   const [typed, setTyped] = useState("");
   const attempt = useAttempt((code: string) =>
     onSubmit({ challenge, code }).catch((error: unknown) => {
-      if (hasCode(error, "wrong_code")) setTyped("");
+      if (error instanceof ApiError && error.code === "wrong_code") setTyped("");
       throw error;
     }),
   );

@@ -12,7 +12,7 @@ export function SignInScreen(): ReactNode {
   const api = useApi();
   const follow = useFollowStep();
   return (
-    <AuthScreen title="Sign in" lead="Welcome back. Your pages are as you left them.">
+    <AuthScreen title="Sign in" lead="Welcome back to Fingerpost.">
       <LoginForm
         purpose="signIn"
         onSubmit={(body) => api.signIn({ body }).then(follow)}

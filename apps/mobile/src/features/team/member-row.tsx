@@ -19,7 +19,7 @@ export function PersonRow({ email, standing, children }: PersonProps): ReactNode
   const isSelf = useUser().email === email;
   return (
     <ListRow
-      leading={<Avatar initial={initialOf(email)} seed={email} />}
+      leading={<Avatar size="sm" initial={initialOf(email)} seed={email} />}
       title={email}
       subtitle={isSelf ? `${standing} · You` : standing}
       trailing={!isSelf && children}

@@ -1,9 +1,10 @@
 import { hasRight } from "@fingerpost/rules/rights";
 import { Button, EmptyState, Group, Screen, Skeleton } from "@fingerpost/ui";
-import { Redirect, router } from "expo-router";
+import { Redirect } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { usePage } from "../../lib/edits/use-page";
+import { goBack } from "../../lib/go-back";
 import { usePageId } from "../../lib/page-id";
 import { QueryView } from "../../lib/query-view";
 import { useUser } from "../../lib/session";
@@ -26,9 +27,7 @@ export function TeamScreen(): ReactNode {
     <Screen
       title="Team"
       subtitle={page.data?.title}
-      onBack={() =>
-        router.canGoBack() ? router.back() : router.replace(`/pages/${pageId}/settings`)
-      }
+      onBack={() => goBack(`/pages/${pageId}/settings`)}
       footer={
         page.data && (
           <Button icon="user-plus" label="Invite someone" onPress={() => setInviting(true)} />
