@@ -3,6 +3,9 @@ import { and, eq, gt, sql } from "drizzle-orm";
 
 import { createBatcher } from "../batcher";
 import { type Context, perServer } from "../context";
+import { notFound } from "../http/refusals";
+
+export type SlugRoute = { Params: { slug: string } };
 
 export interface LivePage {
   id: string;
@@ -31,6 +34,12 @@ const lookUp = perServer(({ db }) => {
 /** The published page with this slug, as of a moment after the call. */
 export async function findLivePage(context: Context, slug: string): Promise<LivePage | undefined> {
   return SLUG_CHARACTERS.test(slug) ? lookUp(context)(slug) : undefined;
+}
+
+export async function requireLivePage(context: Context, slug: string): Promise<LivePage> {
+  const page = await findLivePage(context, slug);
+  if (!page) throw notFound("Page");
+  return page;
 }
 
 /** The present slug of a published page that gave this one up lately. */

@@ -1,34 +1,35 @@
 import fastifyStatic from "@fastify/static";
-import type { FastifyReply } from "fastify";
 
-import type { Context } from "../context";
 import type { Module } from "../module";
-import { cachedPage } from "./cache";
+import { serveCard } from "./card/serve";
 import { FONT_FOLDER } from "./font-folder";
-import { findLivePage, findNewSlug } from "./live-pages";
-import { sendCachedPage, sendNotFound } from "./send";
+import type { SlugRoute } from "./live-pages";
+import { addReportRoutes } from "./reports";
+import { sendErrorPage, sendNotFound } from "./send";
+import { servePage } from "./serve";
 
-async function servePage(context: Context, slug: string, reply: FastifyReply): Promise<void> {
-  const live = await findLivePage(context, slug);
-  const page = live && (await cachedPage(context, live));
-  if (page) return sendCachedPage(reply, page);
-
-  const newSlug = await findNewSlug(context, slug);
-  if (!newSlug) return sendNotFound(reply);
-  const { search } = new URL(reply.request.url, context.settings.PUBLIC_URL);
-  return reply.header("cache-control", "no-store").redirect(`/${newSlug}${search}`);
-}
+const ROBOTS = "User-agent: *\nDisallow: /app/\nDisallow: /report/\n";
 
 export const publicPageModule: Module = {
   async routes({ app }, context) {
+    app.setErrorHandler(sendErrorPage);
     await app.register(fastifyStatic, {
       root: FONT_FOLDER,
       prefix: "/fonts/",
       maxAge: "1y",
       immutable: true,
     });
-    app.get<{ Params: { slug: string } }>("/:slug", ({ params }, reply) =>
+    await addReportRoutes(app, context);
+
+    app.get<SlugRoute>("/:slug", ({ params }, reply) =>
       servePage(context, params.slug.toLowerCase(), reply),
+    );
+    app.get<SlugRoute>("/cards/:slug.jpg", ({ params }, reply) =>
+      serveCard(context, params.slug, reply),
+    );
+    app.get("/robots.txt", () => ROBOTS);
+    app.get("/*", ({ headers }, reply) =>
+      headers.accept?.includes("text/html") ? sendNotFound(reply) : reply.callNotFound(),
     );
   },
 };

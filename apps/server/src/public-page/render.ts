@@ -6,8 +6,7 @@ import type { Context } from "../context";
 import { loadPage } from "../pages/load";
 import { takenRanges } from "../selling/availability";
 import { recordArrangement } from "../visits/arrangements";
-import { fingerprintOf } from "./fingerprint";
-import { type Identity, identityOf } from "./identity";
+import { cardVersion, type Identity, identityOf } from "./card/identity";
 
 export interface Rendering {
   document: RenderedDocument;
@@ -40,7 +39,7 @@ export async function renderLivePage(
   ]);
 
   const identity = identityOf(page, stored.url);
-  const cardUrl = `${context.settings.PUBLIC_URL}/cards/${page.slug}.jpg?v=${fingerprintOf(JSON.stringify(identity))}`;
+  const cardUrl = `${context.settings.PUBLIC_URL}/cards/${page.slug}.jpg?v=${cardVersion(identity)}`;
   const fromMs = now.getTime();
   const untilMs = [nextChangeAt(stored, now), changesAt, ...slots]
     .map((time) => (time === null ? Infinity : new Date(time).getTime()))

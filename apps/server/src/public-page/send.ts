@@ -1,9 +1,10 @@
 import { notFoundPage } from "@fingerpost/renderer/documents/not-found";
+import { troublePage } from "@fingerpost/renderer/documents/trouble";
 import type { Attempt, RenderedDocument } from "@fingerpost/renderer/scene";
-import type { FastifyReply } from "fastify";
+import type { FastifyReply, FastifyRequest } from "fastify";
 
 import type { Context } from "../context";
-import type { CachedPage, Encoding } from "./cache";
+import { refusalFor } from "../http/errors";
 import { documentHeaders } from "./policy";
 import { renderLivePage } from "./render";
 
@@ -36,17 +37,8 @@ export async function sendPageAgain(
   await (rendering ? sendDocument(reply, rendering.document) : sendNotFound(reply));
 }
 
-function encodingFor(accepted = ""): Encoding {
-  const offered = accepted.replace(/\w+\s*;\s*q=0(\.0*)?\s*(,|$)/g, "");
-  if (offered.includes("br")) return "br";
-  return offered.includes("gzip") ? "gzip" : "identity";
-}
-
-export function sendCachedPage(reply: FastifyReply, page: CachedPage): FastifyReply {
-  const asked = reply.request.headers;
-  reply.headers(page.headers);
-  if (asked["if-none-match"]?.includes(page.etag)) return reply.code(304).send();
-  const encoding = encodingFor(asked["accept-encoding"]);
-  if (encoding !== "identity") reply.header("content-encoding", encoding);
-  return reply.send(page.bodies[encoding]);
+/** The error handler for routes that a browser opens. */
+export function sendErrorPage(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, message } = refusalFor(error, request);
+  sendDocument(reply.code(status), status === 404 ? NOT_FOUND : troublePage(message));
 }

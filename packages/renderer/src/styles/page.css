@@ -37,6 +37,15 @@
   grid-column: span 2;
 }
 
+/* A very long page lays out its end as it is reached, where shadows can be spared the clipping. */
+@supports (overflow-clip-margin: 18px) {
+  [data-page] .block:nth-child(n + 101) {
+    content-visibility: auto;
+    contain-intrinsic-size: auto 60px;
+    overflow-clip-margin: 18px;
+  }
+}
+
 a.surface,
 details.surface {
   text-decoration: none;
