@@ -77,7 +77,7 @@ test("a webhook is set up, tested and turned off", async () => {
   await press("Send a test");
   await screen.findByText("The receiver answered 404.");
 
-  fireEvent(screen.getByRole("switch", { name: "Send new responses" }), "valueChange", false);
+  fireEvent(screen.getByLabelText("Send new responses"), "valueChange", false);
   await press("Copy secret");
   const { webhook } = await api.getWebhook({ params });
   expect(webhook).toMatchObject({ url: "https://example.com/hook", active: false });

@@ -48,11 +48,7 @@ test.each([
     { Name: "Lesson", Price: "₹1,299.50", "Private URL": "example.com/lesson" },
     { amountMinor: 129_950, url: "https://example.com/lesson" },
   ],
-  [
-    "tip",
-    { "Suggested amount 1": "25,5", "Suggested amount 2": " " },
-    { amountsMinor: [2550, 20_000] },
-  ],
+  ["tip", { "Amount 1": "25,5", "Amount 2": " " }, { amountsMinor: [2550, 20_000] }],
   ["booking", { Title: "Class", Price: "500" }, { amountMinor: 50_000, durationMinutes: 60 }],
 ])("the %s form stores typed amounts in minor units", async (block, fields, config) => {
   const { id, launch, stored } = await setUp();

@@ -25,7 +25,7 @@ export function CopyRow({ label, value, secret = false }: Props): ReactNode {
   }
 
   return (
-    <Row paddingX="lg" paddingY="sm">
+    <Row paddingX="lg" paddingY="md">
       <Stack grow>
         <Text variant="label">{label}</Text>
         <Text mono variant="caption" tone="muted" selectable={isShown}>

@@ -1,5 +1,5 @@
 import { hasRight } from "@fingerpost/rules/rights";
-import { Chip, ChipRow, EmptyState, Screen, Stack } from "@fingerpost/ui";
+import { EmptyState, Screen, Segmented, Stack } from "@fingerpost/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -15,7 +15,7 @@ import { OrderList } from "./order-list";
 const LISTS = [
   { value: "orders", label: "Orders" },
   { value: "upcoming", label: "Bookings" },
-  { value: "past", label: "Past bookings" },
+  { value: "past", label: "Past" },
 ] as const;
 
 export function SalesScreen(): ReactNode {
@@ -36,17 +36,13 @@ export function SalesScreen(): ReactNode {
         {(page) =>
           hasRight(page, userId, "manage") ? (
             <>
-              <Stack role="radiogroup" aria-label="Show" paddingX="lg" paddingY="xs">
-                <ChipRow>
-                  {LISTS.map(({ value, label }) => (
-                    <Chip
-                      key={value}
-                      label={label}
-                      selected={value === shown}
-                      onPress={() => router.setParams({ list: value })}
-                    />
-                  ))}
-                </ChipRow>
+              <Stack paddingX="lg" paddingY="xs">
+                <Segmented
+                  label="Show"
+                  options={LISTS}
+                  value={shown}
+                  onChange={(value) => router.setParams({ list: value })}
+                />
               </Stack>
               {shown === "orders" ? (
                 <OrderList page={page} />

@@ -1,7 +1,7 @@
 import { tipBlock } from "@fingerpost/rules/blocks/tip";
 import type { Currency } from "@fingerpost/rules/currencies";
 import { formatAmount, formatMoney } from "@fingerpost/rules/money";
-import { Text } from "@fingerpost/ui";
+import { Row, Stack, Text } from "@fingerpost/ui";
 import type { ReactNode } from "react";
 
 import { defineKind, type FieldsProps } from "../block-kind";
@@ -26,17 +26,20 @@ function TipFields({ form: { control, getValues }, page }: FieldsProps<Values>):
       <PaymentsNotice page={page} />
       <FormText control={control} name="title" label="Title" />
       <CurrencyField control={control} />
-      {getValues("amounts").map((_, index) => (
-        <FormText
-          key={index}
-          control={control}
-          name={`amounts.${index}`}
-          label={`Suggested amount ${index + 1}`}
-          kind="decimal"
-        />
-      ))}
+      <Row gap="sm" align="start">
+        {getValues("amounts").map((_, index) => (
+          <Stack key={index} grow>
+            <FormText
+              control={control}
+              name={`amounts.${index}`}
+              label={`Amount ${index + 1}`}
+              kind="decimal"
+            />
+          </Stack>
+        ))}
+      </Row>
       <Text variant="caption" tone="muted">
-        Visitors can also type an amount of their own.
+        These are suggestions. Visitors can also type an amount of their own.
       </Text>
     </>
   );
