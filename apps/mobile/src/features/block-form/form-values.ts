@@ -17,6 +17,16 @@ export function changedKeys<Values extends FieldValues>(
   return Object.fromEntries(changed);
 }
 
+const PRICE_KEYS = ["amountMinor", "amountsMinor", "currency"];
+
+/** An amount travels with its currency, or it could merge with a colleague's other currency. */
+export function changedConfig(opened: FieldValues, saved: FieldValues): FieldValues {
+  const changed = changedKeys(opened, saved);
+  if (!PRICE_KEYS.some((key) => key in changed)) return changed;
+  const price = PRICE_KEYS.filter((key) => key in saved).map((key) => [key, saved[key] ?? null]);
+  return { ...changed, ...Object.fromEntries(price) };
+}
+
 /** Half-typed values made whole for the preview, with `fallback` for those that don't pass yet. */
 export function passingValues<Output>(
   schema: z.ZodType<Output>,

@@ -6,7 +6,7 @@ import { randomUUID } from "expo-crypto";
 
 import type { PageSync } from "../../lib/edits/page-sync";
 import type { FilledBlock } from "../block-form/block-form";
-import { changedKeys } from "../block-form/form-values";
+import { changedConfig, changedKeys } from "../block-form/form-values";
 import { scheduleOf } from "../block-form/schedule-fields";
 import { nameOf } from "./wording";
 
@@ -67,7 +67,7 @@ export class BlockEdits {
   /** `opened` is the block as its form first showed it. */
   change(opened: Block, filled: FilledBlock): void {
     const changes: BlockChanges = changedKeys(scheduleOf(opened), scheduleOf(filled));
-    const config = changedKeys(opened.config, filled.config);
+    const config = changedConfig(opened.config, filled.config);
     if (Object.keys(config).length > 0) changes.config = config;
 
     const edits: Edit[] = [];

@@ -1,10 +1,11 @@
 import type { Block, Page } from "@fingerpost/rules/page";
-import { Button, Row, Text } from "@fingerpost/ui";
+import { Button, type IconName, Row, Text } from "@fingerpost/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { offerUndo, speak } from "./feedback";
 import type { Editor } from "./use-editor";
+import { useIsCramped } from "./use-is-cramped";
 
 export function PhoneFooter({ pageId, editor }: { pageId: string; editor: Editor }): ReactNode {
   return (
@@ -34,7 +35,14 @@ export function SelectionBar({ page, listed, selected, editor }: SelectionProps)
   const ids = blocks.map(({ id }) => id);
   const hasAll = ids.length > 0 && listed.every(({ id }) => selected.has(id));
   const areHidden = ids.length > 0 && blocks.every(({ hidden }) => hidden);
-  const shared = { grow: true, size: "sm", disabled: ids.length === 0 } as const;
+  const isCramped = useIsCramped();
+  const withIcon = (icon: IconName) =>
+    ({
+      grow: true,
+      size: "sm",
+      disabled: ids.length === 0,
+      icon: isCramped ? undefined : icon,
+    }) as const;
 
   function remove(): void {
     offerUndo(editor.edits.remove(ids));
@@ -57,20 +65,20 @@ export function SelectionBar({ page, listed, selected, editor }: SelectionProps)
       </Row>
       <Row gap="sm">
         <Button
-          {...shared}
+          {...withIcon("arrow-up-down")}
           variant="secondary"
           label="Move"
-          icon="arrow-up-down"
+
           onPress={() => editor.open({ name: "move", ids })}
         />
         <Button
-          {...shared}
+          {...withIcon(areHidden ? "eye" : "eye-off")}
           variant="secondary"
           label={areHidden ? "Show" : "Hide"}
-          icon={areHidden ? "eye" : "eye-off"}
+
           onPress={() => speak(editor.edits.setHidden(ids, !areHidden))}
         />
-        <Button {...shared} variant="danger" label="Delete" icon="trash-2" onPress={remove} />
+        <Button {...withIcon("trash-2")} variant="danger" label="Delete" onPress={remove} />
       </Row>
     </>
   );
