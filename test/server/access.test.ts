@@ -4,16 +4,8 @@ import { MINUTE_MS } from "@fingerpost/rules/time";
 import { afterAll, expect, test } from "vitest";
 
 import { startReceiver } from "../support/receiver";
-import {
-  type Caller,
-  CALLERS,
-  type Case,
-  CASES,
-  NOT_FOUND,
-  OK,
-  prepareCall,
-} from "../support/route-calls";
-import { makeScene, type Scene } from "../support/scene";
+import { type Caller, CALLERS, CASES, NOT_FOUND, OK, prepareCall } from "../support/route-calls";
+import { makeScene } from "../support/scene";
 import { sharedServer } from "../support/shared-server";
 
 const server = await sharedServer();

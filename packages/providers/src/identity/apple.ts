@@ -11,7 +11,7 @@ import { type IdentityVerifier, identityVerifier } from "./verifier";
 export const APPLE_ISSUER = "https://appleid.apple.com";
 const TIMEOUT_MS = 10 * SECOND_MS;
 
-export interface AppleGrant {
+interface AppleGrant {
   clientId: string;
   refreshToken: string;
 }
