@@ -24,11 +24,10 @@
         display: flex;
       }
     </style>
-  <link rel="icon" href="/favicon.ico"/><link rel="icon" href="/favicon.ico"/></head>
+  <link rel="icon" href="/favicon.ico"/></head>
   <body>
     <noscript>Fingerpost's editor needs JavaScript.</noscript>
     <div id="root"></div>
   <script src="/_expo/static/js/web/__expo-metro-runtime-7093a4aaf2b1a84fd885e91e44861152.js" defer></script><script src="/_expo/static/js/web/__common-89d0573e122c5614f8185b064ace9a59.js" defer></script><script src="/_expo/static/js/web/main-61b9c95e7a5bbcf37dbabc67184695d8.js" defer></script>
-<script src="/_expo/static/js/web/__expo-metro-runtime-7093a4aaf2b1a84fd885e91e44861152.js" defer></script><script src="/_expo/static/js/web/__common-61ee9937463e5dd0805d22bad35bbad2.js" defer></script><script src="/_expo/static/js/web/main-4c1b79f89b926962e5ed4196d2c6fbcd.js" defer></script>
 </body>
 </html>
