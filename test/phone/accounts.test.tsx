@@ -1,5 +1,6 @@
+import { isLockOn } from "@fingerpost/mobile/src/features/auth/unlock";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { authenticateAsync, isEnrolledAsync } from "expo-local-authentication";
 
 import { lastCode, PASSWORD } from "../store/accounts";
@@ -21,7 +22,7 @@ const press = async (name: string) =>
 const fill = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const turnOn = async (name: string) =>
-  fireEvent(await screen.findByRole("switch", { name }), "valueChange", true);
+  fireEvent(await screen.findByLabelText(name), "valueChange", true);
 
 async function submitLogin(action: string, email: string, password = PASSWORD) {
   await fill("E-mail address", email);
@@ -68,7 +69,7 @@ test("signing out with an unsent edit asks first", async () => {
   const params = await account.api.createPage({ body: { title: "Studio", slug: "studio" } });
   await account.api.addBlock({ params, body: { type: "heading", config: { title: "Shop" } } });
   const app = await launchApp(store, { account, at: `/pages/${params.id}` });
-  const shown = await screen.findByRole("switch", { name: "Show Shop" });
+  const shown = await screen.findByLabelText("Show Shop");
   await setOnline(store, false);
   fireEvent(shown, "valueChange", false);
   await screen.findByText(/Hidden/);
@@ -101,7 +102,7 @@ describe("biometric unlock", () => {
     const account = store.signUp();
     const app = await launchApp(store, { account, at: "/account" });
     await turnOn("Biometric unlock");
-    await screen.findByRole("switch", { name: "Biometric unlock", checked: true });
+    await waitFor(async () => expect(await isLockOn(account.user.id)).toBe(true));
     await app.unmountAsync();
 
     store.calls.length = 0;
