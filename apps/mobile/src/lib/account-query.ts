@@ -2,13 +2,11 @@ import { useQuery } from "@tanstack/react-query";
 import { useApi } from "./api";
 import { updateUser } from "./session";
 
-export const ACCOUNT_KEY = ["account"] as const;
-
 /** Keeps the session's account in step with the server: a plan may end, or be bought elsewhere. */
 export function useAccountRefresh(): void {
   const api = useApi();
   useQuery({
-    queryKey: ACCOUNT_KEY,
+    queryKey: ["account"],
     queryFn: async () => {
       const user = await api.getAccount();
       await updateUser(user);

@@ -13,6 +13,9 @@ const SERVICE_WORKER = "service-worker.js";
 /** These folders' file names hold a hash of their content. */
 const HASHED = /^(_expo|assets)\//;
 
+/** Every build's start page has the same size, and some ways of deploying give it the same date. */
+const ALWAYS_SENT = { etag: false, lastModified: false };
+
 // The preview is a srcdoc frame, which inherits this policy.
 function contentSecurityPolicy(publicUrl: string): string {
   return [
@@ -43,16 +46,16 @@ export const browserAppModule: Module = {
       "referrer-policy": "no-referrer",
     };
     const sendStartPage = (reply: FastifyReply): FastifyReply =>
-      reply.headers(startPageHeaders).sendFile("index.html");
+      reply.headers(startPageHeaders).sendFile("index.html", ALWAYS_SENT);
 
     app.get("/", (_request, reply) => reply.redirect(BASE));
     app.get(BASE, (_request, reply) => sendStartPage(reply));
     app.get(`${BASE}/${SERVICE_WORKER}`, (_request, reply) =>
-      reply.header("service-worker-allowed", BASE).sendFile(SERVICE_WORKER),
+      reply.header("service-worker-allowed", BASE).sendFile(SERVICE_WORKER, ALWAYS_SENT),
     );
     app.get<{ Params: { "*": string } }>(`${BASE}/*`, ({ params: { "*": file } }, reply) => {
       // An address without an extension names a screen, which the app's own router finds.
-      if (!path.extname(file) || file.endsWith(".html")) return sendStartPage(reply);
+      if (!path.extname(file) || file.includes(".html")) return sendStartPage(reply);
       return reply.sendFile(file, HASHED.test(file) ? { immutable: true, maxAge: "1y" } : {});
     });
   },
