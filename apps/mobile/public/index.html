@@ -1,5 +1,5 @@
 <!doctype html>
-<html lang="en">
+<html lang="%LANG_ISO_CODE%">
   <head>
     <meta charset="utf-8" />
     <meta
@@ -9,7 +9,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#faf8f5" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0f0f0e" media="(prefers-color-scheme: dark)" />
-    <title>Fingerpost</title>
+    <title>%WEB_TITLE%</title>
     <style>
       html,
       body,
@@ -24,10 +24,9 @@
         display: flex;
       }
     </style>
-  <link rel="icon" href="/favicon.ico"/></head>
+  </head>
   <body>
     <noscript>Fingerpost's editor needs JavaScript.</noscript>
     <div id="root"></div>
-  <script src="/_expo/static/js/web/__expo-metro-runtime-7093a4aaf2b1a84fd885e91e44861152.js" defer></script><script src="/_expo/static/js/web/__common-89d0573e122c5614f8185b064ace9a59.js" defer></script><script src="/_expo/static/js/web/main-61b9c95e7a5bbcf37dbabc67184695d8.js" defer></script>
-</body>
+  </body>
 </html>

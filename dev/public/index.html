@@ -1,1 +1,0 @@
-../../apps/mobile/public/index.html
