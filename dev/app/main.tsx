@@ -1,5 +1,6 @@
 // First, or Fast Refresh doesn't work in the browser.
 import "@expo/metro-runtime";
+import "@fingerpost/mobile/src/lib/intl";
 
 import { httpTransport } from "@fingerpost/contract/http";
 import { readApiUrl } from "@fingerpost/mobile/src/lib/api-url";

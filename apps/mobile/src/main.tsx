@@ -1,5 +1,6 @@
 // First, as Expo Router asks: it sets up the globals that the router reads.
 import "@expo/metro-runtime";
+import "./lib/intl";
 
 import { httpTransport } from "@fingerpost/contract/http";
 import { registerRootComponent } from "expo";

@@ -1,6 +1,8 @@
 import { timeZoneSchema } from "@fingerpost/rules/time";
 
+const engineFormat = Intl.DateTimeFormat;
+
 /** Undefined on a device that is set to a bare offset. */
 export function deviceTimeZone(): string | undefined {
-  return timeZoneSchema.safeParse(Intl.DateTimeFormat().resolvedOptions().timeZone).data;
+  return timeZoneSchema.safeParse(engineFormat().resolvedOptions().timeZone).data;
 }

@@ -7,7 +7,7 @@ import { useController, useForm } from "react-hook-form";
 
 import { useOnline } from "../../lib/online";
 import { isPlanLimit } from "../../lib/show-error";
-import { deviceTimeZone } from "./device-time-zone";
+import { deviceTimeZone } from "../../lib/device-zone";
 import { inputProps } from "./input-props";
 import { useCreatePage } from "./queries";
 import { SlugField } from "./slug-field";

@@ -5,7 +5,7 @@ import { type ReactNode, useState } from "react";
 
 import { useOnline } from "../../lib/online";
 import { showError } from "../../lib/show-error";
-import { deviceTimeZone } from "../pages/device-time-zone";
+import { deviceTimeZone } from "../../lib/device-zone";
 import { withoutScheme } from "../pages/short-link";
 import { useChangeSetting } from "./mutations";
 import { SlugSheet } from "./slug-sheet";

@@ -1,0 +1,2 @@
+// Browsers know their time zones, and need no polyfill.
+import "./device-zone";
