@@ -104,6 +104,12 @@ describe("changing a block", () => {
     });
   });
 
+  it("refuses a change that clashes with what is stored", async () => {
+    const { change, ids } = await open();
+    await change(ids[0], { showFrom: inSeconds(9) });
+    await expect(change(ids[0], { showUntil: inSeconds(1) })).rejects.toThrow(/later than/);
+  });
+
   it("refuses a change that would leave it invalid", async () => {
     const { change, ids, titles } = await open();
     await expect(change(ids[0], { config: { title: "Z", url: null } })).rejects.toMatchObject({

@@ -178,6 +178,17 @@ it("does not let a clock that went wrong offline beat a colleague's later edit",
   expect((await saved())[0]).toBe("Later");
 });
 
+it("gives up pages' copies to store an edit on a full device", async () => {
+  const { device, ids } = await open();
+  const { values, multiSet } = device.storage;
+  device.online = false;
+  device.storage.multiSet = (pairs) =>
+    values.size > 0 ? Promise.reject(new Error("Quota exceeded")) : multiSet(pairs);
+  device.sync.edit(retitle(ids[0], "A2"));
+  await expect.poll(() => [...values.keys()]).toEqual([expect.stringMatching(/^edits/)]);
+  expect(device.warnings).toEqual([]);
+});
+
 it("still sends an edit that the device can't store, and says so", async () => {
   const { device, saved, ids } = await open();
   device.storage.multiSet = () => Promise.reject(new Error("Quota exceeded"));

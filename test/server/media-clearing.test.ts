@@ -19,7 +19,7 @@ const stillThere = (...urls: string[]) =>
 
 async function clearAfter(days: number) {
   server.clock.advance(days * DAY_MS);
-  await clearUnusedPictures.run(server.context, undefined, { isLast: false });
+  await clearUnusedPictures.run(server.context);
 }
 
 test("a picture that nothing uses goes after a week; one that Undo could bring back stays", async () => {

@@ -82,8 +82,10 @@ async function play(api, timeZone, steps) {
       await visitorTo(server.url, page.id, { "user-agent": "Twitterbot/1.0" })("view");
       log.bots.push(when);
     } else if (step === "move") {
-      const [from, to] = [page.blocks.findIndex(({ id }) => id === blockId), n % 4];
-      await api.moveBlocks({ params, body: { places: placesAt(page.blocks, [blockId], to) } });
+      const rank = ({ blocks }) =>
+        blocks.filter(({ hidden }) => !hidden).findIndex(({ id }) => id === blockId);
+      await api.moveBlocks({ params, body: { places: placesAt(page.blocks, [blockId], n % 4) } });
+      const [from, to] = [page, await api.getPage({ params })].map(rank);
       if (from !== to) log.moves.push({ ...when, blockId, from, to });
       now += 2 * MINUTE_MS;
     } else if (step === "toggle") {

@@ -95,6 +95,12 @@ describe("an ordered list", () => {
     ).toBe("cade");
   });
 
+  it("orders blocks whose places are equal", () => {
+    expect(
+      orderOf(after(start, [1, place("b", "a0")], [1, place("c", "a0")], [2, order("cba")])),
+    ).toBe("cbad");
+  });
+
   it("leaves alone a block that was moved later", () => {
     expect(orderOf(after(start, [5, place("a", "a9")], [3, order("adcb")]))).toBe("dcba");
   });

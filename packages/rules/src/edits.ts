@@ -1,5 +1,5 @@
 import type { Block, BlockChanges, NewBlock, Page, PageChanges } from "./page";
-import { byPlace, type Placed } from "./places";
+import { byPlace, type Placed, setApart } from "./places";
 import { isNewer, latestStamp, type Stamped, winningChanges } from "./stamps";
 
 /** New places from a drag, or an order in which to deal out the listed blocks' present places. */
@@ -79,7 +79,7 @@ function dealtPlaces(blocks: readonly Movable[], order: string[]): Record<string
     blocks.filter((block) => !block.deleted).map((block) => [block.id, block]),
   );
   const listed = [...new Set(order)].flatMap((id) => present.get(id) ?? []);
-  const places = listed.map((block) => block.place).sort();
+  const places = setApart(listed.map((block) => block.place).sort(), blocks);
   return Object.fromEntries(places.map((place, index) => [listed[index]?.id, place]));
 }
 

@@ -49,7 +49,7 @@ export const blockSchema = withContent(
     stamps: stampsSchema,
     updatedAt: instantSchema,
   }),
-);
+).check(endsAfterItStarts);
 export type Block = z.output<typeof blockSchema>;
 
 export const newBlockSchema = withContent(

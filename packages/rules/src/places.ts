@@ -71,6 +71,16 @@ export function placesAt(
   }
 }
 
+/** `places`, which are in order, with equal ones set apart and still below the page's next key. */
+export function setApart(places: readonly string[], page: readonly Placed[]): string[] {
+  let previous = "";
+  return places.map((place) => {
+    if (place > previous) return (previous = place);
+    const next = page.filter((block) => block.place > place).sort(byPlace)[0];
+    return (previous = generateKeyBetween(previous, next?.place ?? null));
+  });
+}
+
 /** A place below `last`, the greatest on the page. */
 export function placeAfter(last: string | null, random: () => number = Math.random): string {
   return jittered(generateKeyBetween(last, null), null, random);

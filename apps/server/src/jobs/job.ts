@@ -10,7 +10,7 @@ export interface Job<Payload = void> {
   maxAttempts?: number;
   /** A crontab time, for a job that runs by itself. */
   schedule?: string;
-  run(context: Context, payload: Payload, attempt: { isLast: boolean }): Promise<void>;
+  run(context: Context, payload: Payload): Promise<void>;
 }
 
 interface QueueOptions {

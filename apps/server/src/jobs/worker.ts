@@ -50,9 +50,9 @@ function workerOptions({ db, log }: Context): SharedOptions {
 }
 
 function taskFor(context: Context, job: Job<never>): Task {
-  return async (payload, { job: { attempts, max_attempts } }) => {
+  return async (payload) => {
     try {
-      await job.run(context, payload as never, { isLast: attempts >= max_attempts });
+      await job.run(context, payload as never);
     } catch (error) {
       throw driverError(error);
     }

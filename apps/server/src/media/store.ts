@@ -3,7 +3,6 @@ import { randomUUID } from "node:crypto";
 import { ApiError } from "@fingerpost/contract/errors";
 import type { Picture } from "@fingerpost/contract/routes/media";
 import type { Queries } from "@fingerpost/database/connection";
-import { users } from "@fingerpost/database/schema/accounts";
 import { pictureFiles, pictures } from "@fingerpost/database/schema/media";
 import {
   MAX_STORED_PICTURE_BYTES,
@@ -19,6 +18,7 @@ import { defineLimit } from "../accounts/limits";
 import type { Context } from "../context";
 import { requireMember } from "../http/guard";
 import { invalid } from "../http/refusals";
+import { lockAccount } from "../pages/versions";
 import { type Encoded, encodePicture } from "./encode";
 import type { Upload } from "./receive";
 
@@ -48,11 +48,7 @@ async function keep(
   { files, ...size }: Encoded,
 ): Promise<Size> {
   // An account's uploads take turns, so that together they can't pass its limit.
-  await transaction
-    .select({ id: users.id })
-    .from(users)
-    .where(eq(users.id, claim.ownerId))
-    .for("no key update");
+  await lockAccount(transaction, claim.ownerId);
 
   const storedBytes = files.reduce((total, { content }) => total + content.length, 0);
   const [added] = await transaction

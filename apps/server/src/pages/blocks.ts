@@ -7,6 +7,7 @@ import { changedBlock, createdBlock } from "@fingerpost/rules/edits";
 import {
   type Block,
   type BlockChanges,
+  blockSchema,
   checkedConfig,
   type NewBlock,
 } from "@fingerpost/rules/page";
@@ -80,6 +81,8 @@ export function changeBlock(
     if (before.deleted && !after.deleted)
       await requireRoomForBlock(transaction, member, after.type);
     if (after !== before) {
+      // Fields that are each fine may clash once merged, as a price with no currency does.
+      blockSchema.parse(after);
       await transaction.update(blocks).set(rowFromBlock(after)).where(eq(blocks.id, blockId));
       await raiseVersion(transaction, { pageId });
     }

@@ -12,6 +12,10 @@ function idsOf(rows: { id: string }[]): string[] {
   return rows.map(({ id }) => id);
 }
 
+function shownIds(rows: { id: string; hidden: boolean }[]): string[] {
+  return idsOf(rows.filter(({ hidden }) => !hidden));
+}
+
 /** Gives the page's block ids in their new order. */
 export function moveBlocks(
   context: Context,
@@ -30,15 +34,14 @@ export function moveBlocks(
       .select({
         id: blocks.id,
         place: blocks.place,
-        deleted: blocks.deleted,
+        deleted: blocks.deleted, hidden: blocks.hidden,
         stamps: blocks.stamps,
       })
       .from(blocks)
       .where(and(eq(blocks.pageId, pageId), or(not(blocks.deleted), isNamed)));
-    const present = inOrder(rows);
-    const before = idsOf(present);
+    const before = inOrder(rows);
     const moved = movedBlocks(rows, move, editTime(updatedAt, now, rows));
-    if (moved.length === 0) return before;
+    if (moved.length === 0) return idsOf(before);
 
     await transaction.execute(sql`
       update ${blocks} set place = moved.place, stamps = moved.stamps, updated_at = moved."updatedAt"
@@ -46,8 +49,8 @@ export function moveBlocks(
         as moved(id uuid, place text, stamps jsonb, "updatedAt" timestamptz)
       where ${blocks.id} = moved.id and ${inArray(blocks.id, idsOf(moved))}`);
     await raiseVersion(transaction, { pageId });
-    const after = idsOf(inOrder(present, moved));
-    await recordMoves(transaction, { page, now, before, after, placed: idsOf(moved), byList });
-    return after;
+    const after = inOrder(before, moved);
+    await recordMoves(transaction, { page, now, before: shownIds(before), after: shownIds(after), placed: idsOf(moved), byList });
+    return idsOf(after);
   });
 }

@@ -59,5 +59,9 @@ export async function recordAnswer(
   await db
     .insert(subscriptions)
     .values({ ...row, ...retired, id: answer.replaces })
-    .onConflictDoUpdate({ target: [subscriptions.store, subscriptions.id], set: retired });
+    .onConflictDoUpdate({
+      target: [subscriptions.store, subscriptions.id],
+      set: retired,
+      setWhere: eq(subscriptions.userId, row.userId),
+    });
 }

@@ -13,7 +13,7 @@ const SETTLING_MS = MINUTE_MS;
 interface Reordering {
   page: Pick<PageRow, "id" | "status" | "timeZone">;
   now: Date;
-  /** The page's block ids in order, hidden ones included. */
+  /** The page's block ids in order, without hidden ones. */
   before: string[];
   after: string[];
   /** The blocks that were given a place. */

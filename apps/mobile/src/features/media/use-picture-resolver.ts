@@ -1,5 +1,5 @@
 import { sizedPictureUrl } from "@fingerpost/rules/media";
-import { useQueries, type UseQueryResult } from "@tanstack/react-query";
+import { useQueries, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { useOnline } from "../../lib/online";
@@ -20,6 +20,7 @@ function answersOf(results: UseQueryResult<string | null>[]): (string | null | u
  */
 export function usePictureResolver(addresses: string[]): ((address: string) => string) | undefined {
   const { apiUrl } = useServices();
+  const client = useQueryClient();
   const isOnline = useOnline();
   // Making hundreds of queries afresh would slow every keystroke.
   const listed = addresses.join();
@@ -29,13 +30,16 @@ export function usePictureResolver(addresses: string[]): ((address: string) => s
       kept: all.map((address) => keptPictureQuery(address)),
       spare: all.slice(0, MAX_SPARES).map((address) => ({
         queryKey: ["spare-picture", address],
-        queryFn: () => sparePictureUri(sizedPictureUrl(apiUrl + address, 640)),
+        // The server may not have a picture yet of which the device keeps its own copy.
+        queryFn: async () =>
+          (await client.ensureQueryData(keptPictureQuery(address))) ??
+          sparePictureUri(sizedPictureUrl(apiUrl + address, 640)),
         networkMode: "offlineFirst" as const,
         staleTime: Infinity,
         meta: { persist: false },
       })),
     };
-  }, [listed, apiUrl]);
+  }, [listed, apiUrl, client]);
   const kept = useQueries({ queries: queries.kept, combine: answersOf });
   const spare = useQueries({ queries: queries.spare, combine: answersOf });
 

@@ -12,8 +12,12 @@ function parseStored(stored: string | null): QueuedEdit | [] {
   }
 }
 
+async function keysUnder(storage: Storage, prefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
 export async function readQueued(storage: Storage, prefix: string): Promise<QueuedEdit[]> {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const keys = await keysUnder(storage, prefix);
   const stored = keys.length > 0 ? await storage.multiGet(keys) : [];
   return stored.flatMap(([, value]) => parseStored(value));
 }
@@ -61,7 +65,7 @@ export class EditQueue {
     if (changes.length === 0) return;
     for (const [id, entry] of changes) this.unwritten.set(id, entry);
     this.show(this.entries);
-    await this.inTurn(() => this.write());
+    await this.inTurn(() => this.write().catch(() => this.makeRoom().then(() => this.write())));
   }
 
   private async write(): Promise<void> {
@@ -76,6 +80,12 @@ export class EditQueue {
     for (const [id, entry] of changes) {
       if (this.unwritten.get(id) === entry) this.unwritten.delete(id);
     }
+  }
+
+  /** Pages' copies can be fetched again, and edits can't. */
+  private async makeRoom(): Promise<void> {
+    const { storage, prefixes } = this.device;
+    await storage.multiRemove(await keysUnder(storage, prefixes.copies));
   }
 
   /** A read that overlapped a write could miss it. Edits that can't be stored are still sent. */
