@@ -114,6 +114,18 @@ test("a Free page takes what fits of a list, and then adding opens Plan", async 
   await expect(page).toHaveURL(/\/plan\?reason=/);
 });
 
+test("a list that is too long for the plan leads to Plan, with what fits saved", async ({
+  page,
+  openEditor,
+}) => {
+  const { storedTitles } = await openEditor(numbered(19));
+  await page.evaluate(() => navigator.clipboard.writeText("one.example\ntwo.example"));
+  await page.keyboard.press("Control+v");
+  await button(page, "Add what fits and see plans").click();
+  await expect(page).toHaveURL(/\/plan\?reason=/);
+  await expect.poll(storedTitles).toEqual([...numbered(19), "One"]);
+});
+
 test("a schedule is read in the page's time zone, and its row says why it doesn't show", async ({
   page,
   openEditor,

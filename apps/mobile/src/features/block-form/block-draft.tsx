@@ -5,7 +5,6 @@ import { randomUUID } from "expo-crypto";
 import { type ReactNode, useState } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
 
-import { DraftPreview } from "../preview/draft-preview";
 import { useBlockDraft } from "../preview/drafts";
 import { kindOf } from "./block-kinds";
 import { passingValues } from "./form-values";
@@ -30,5 +29,5 @@ export function BlockDraft({ form, page, type, block, index = 0 }: Props): React
   });
   const config = passingValues(schema, useWatch({ control: form.control }), opened.fallback);
   useBlockDraft(page.id, config && { ...opened.at, ...({ type, config } as BlockContent) });
-  return <DraftPreview pageId={page.id} />;
+  return null;
 }

@@ -48,11 +48,12 @@ export function BlockForm({ page, type, values, block, index, ...on }: Props): R
       title={`${block ? "Edit" : "New"} ${name.toLowerCase()}`}
       isDirty={states.map(({ isDirty }) => isDirty).includes(true)}
       problem={faults.length > 0 ? "Check the fields marked above." : undefined}
-      preview={<BlockDraft form={form} page={page} type={type} block={block} index={index} />}
+      previewOf={page.id}
       onSave={() => void save()}
       onClose={on.onClose}
       onBack={on.onBack}
     >
+      <BlockDraft form={form} page={page} type={type} block={block} index={index} />
       {isGone && (
         <Banner tone="warning" message="This block was just deleted. Saving brings it back." />
       )}

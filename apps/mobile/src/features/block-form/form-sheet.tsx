@@ -1,7 +1,12 @@
 import { Button, Sheet, Text } from "@fingerpost/ui";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
+import { DraftPreview } from "../preview/draft-preview";
 import { SubmitContext } from "./controlled-fields";
+
+// In a shorter window the keyboard leaves room for the preview or a field, but not both.
+const PREVIEW_FROM_HEIGHT_PT = 750;
 
 interface Props {
   title: string;
@@ -9,7 +14,8 @@ interface Props {
   saveLabel?: string;
   /** Shown above Save, since the field at fault may be scrolled out of sight. */
   problem?: string;
-  preview?: ReactNode;
+  /** The id of the page whose drafts show above the fields. */
+  previewOf?: string;
   onSave(): void;
   onClose(): void;
   onBack?: () => void;
@@ -22,12 +28,13 @@ export function FormSheet({
   isDirty,
   saveLabel = "Save",
   problem,
-  preview,
+  previewOf,
   onSave,
   onClose,
   onBack,
   children,
 }: Props): ReactNode {
+  const isTall = useWindowDimensions().height >= PREVIEW_FROM_HEIGHT_PT;
   return (
     <Sheet
       open
@@ -47,7 +54,7 @@ export function FormSheet({
         </>
       }
     >
-      {preview}
+      {isTall && previewOf && <DraftPreview pageId={previewOf} />}
       <SubmitContext value={onSave}>{children}</SubmitContext>
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { type PastedLink, pastedLinks } from "@fingerpost/rules/pasted-links";
 import { countOf } from "@fingerpost/rules/text";
 import { shortUrl } from "@fingerpost/rules/urls";
-import { Banner, Group, ListRow, TextField } from "@fingerpost/ui";
+import { Banner, Button, Group, ListRow, TextField } from "@fingerpost/ui";
 import { type ReactNode, useMemo, useState } from "react";
 
 import { FormSheet } from "./form-sheet";
@@ -14,10 +14,12 @@ interface Props {
   /** How many more blocks the page takes, and the limit that says so. */
   room: { blocks: number; limit: string };
   onSave(links: PastedLink[]): void;
+  /** Given when a larger plan of the caller's own would make room. */
+  onSeePlans?: () => void;
   onClose(): void;
 }
 
-export function LinkListForm({ pasted, room, onSave, onClose }: Props): ReactNode {
+export function LinkListForm({ pasted, room, onSave, onSeePlans, onClose }: Props): ReactNode {
   const [text, setText] = useState(pasted);
   const [hasTried, setTried] = useState(false);
   const { links, skipped } = useMemo(() => pastedLinks(text), [text]);
@@ -48,6 +50,17 @@ export function LinkListForm({ pasted, room, onSave, onClose }: Props): ReactNod
           tone="warning"
           title={`No room for the last ${countOf(links.length - fitting.length, "link")}`}
           message={room.limit}
+        />
+      )}
+      {fitting.length < links.length && onSeePlans && (
+        <Button
+          label="Add what fits and see plans"
+          icon="crown"
+          variant="secondary"
+          onPress={() => {
+            onSave(fitting);
+            onSeePlans();
+          }}
         />
       )}
       {skipped.length > 0 && links.length > 0 && (

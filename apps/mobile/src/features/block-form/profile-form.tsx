@@ -4,7 +4,6 @@ import { type ReactNode, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 
 import { AssistField } from "../assist/assist-field";
-import { DraftPreview } from "../preview/draft-preview";
 import { useProfileDraft } from "../preview/drafts";
 import { FormPicture, FormText } from "./controlled-fields";
 import { FormSheet } from "./form-sheet";
@@ -31,7 +30,7 @@ export function ProfileForm({ page, onSave, onClose }: Props): ReactNode {
     <FormSheet
       title="Edit profile"
       isDirty={form.formState.isDirty}
-      preview={<DraftPreview pageId={page.id} />}
+      previewOf={page.id}
       onSave={() => void save()}
       onClose={onClose}
     >

@@ -11,6 +11,7 @@ import { useUser } from "../../lib/session";
 import { STATUSES } from "../pages/page-identity";
 import { History } from "./history";
 import { SavingSpinner, SyncBanners } from "./sync-notices";
+import { isLong, SearchButton } from "./search-button";
 import type { Editor } from "./use-editor";
 import { useIsCramped } from "./use-is-cramped";
 import { usePublish } from "./use-publish";
@@ -56,6 +57,7 @@ interface Props {
 /** The header and its notices. They follow the queue without drawing the list again. */
 export function EditorFrame({ page, editor, banner, footer, children }: Props): ReactNode {
   const status = useSyncStatus(page.id);
+  const isWide = useIsWide();
   const isBrief = useIsCramped();
   const mayManage = hasRight(page, useUser().id, "manage");
   return (
@@ -67,6 +69,7 @@ export function EditorFrame({ page, editor, banner, footer, children }: Props): 
       actions={
         <>
           {status.activity === "saving" && <SavingSpinner />}
+          {isWide && isLong(page) && <SearchButton editor={editor} />}
           <History pageId={page.id} />
           {mayManage && <OwnerActions page={page} />}
         </>

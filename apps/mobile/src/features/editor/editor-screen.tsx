@@ -49,7 +49,7 @@ function PageEditor({ page }: { page: Page }): ReactNode {
         selected ? (
           <SelectionBar page={page} listed={blocks} selected={selected} editor={editor} />
         ) : (
-          !isWide && query === null && <PhoneFooter pageId={page.id} editor={editor} />
+          !isWide && query === null && <PhoneFooter page={page} editor={editor} />
         )
       }
     >

@@ -4,20 +4,28 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { offerUndo, speak } from "./feedback";
+import { isLong, SearchButton } from "./search-button";
 import type { Editor } from "./use-editor";
 import { useIsCramped } from "./use-is-cramped";
 
-export function PhoneFooter({ pageId, editor }: { pageId: string; editor: Editor }): ReactNode {
+export function PhoneFooter({ page, editor }: { page: Page; editor: Editor }): ReactNode {
+  const isCramped = useIsCramped();
   return (
     <Row gap="sm">
+      {isLong(page) && <SearchButton editor={editor} />}
       <Button
         grow
         label="Preview"
-        icon="eye"
+        icon={isCramped ? undefined : "eye"}
         variant="secondary"
-        onPress={() => router.navigate(`/pages/${pageId}/preview`)}
+        onPress={() => router.navigate(`/pages/${page.id}/preview`)}
       />
-      <Button grow label="Add block" icon="plus" onPress={() => editor.startAdding("end")} />
+      <Button
+        grow
+        label="Add block"
+        icon={isCramped ? undefined : "plus"}
+        onPress={() => editor.startAdding("end")}
+      />
     </Row>
   );
 }

@@ -14,6 +14,7 @@ import type { ReactNode } from "react";
 
 import { ChecklistCard } from "../checklist/checklist-card";
 import { ProfileCard } from "./profile-card";
+import { isLong, SearchButton } from "./search-button";
 import type { Editor } from "./use-editor";
 import { usePublish } from "./use-publish";
 
@@ -42,7 +43,7 @@ export function ListHeader({ page, editor }: { page: Page; editor: Editor }): Re
               {countOf(page.blocks.length, "block")}
             </Text>
           </Stack>
-          <IconButton icon="search" label="Search blocks" onPress={() => editor.search("")} />
+          {!isLong(page) && <SearchButton editor={editor} />}
           <IconButton icon="list-checks" label="Select blocks" onPress={() => editor.select([])} />
           <IconButton
             icon="ellipsis"

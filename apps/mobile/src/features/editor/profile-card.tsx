@@ -11,6 +11,7 @@ import { useLinkSharing } from "../share/use-sharing";
 
 function LiveLink({ page }: { page: Page }): ReactNode {
   const { copy, open } = useLinkSharing(page);
+  const mayShare = hasRight(page, useUser().id, "manage");
   return (
     <Row paddingX="xs">
       <Row grow gap="sm" paddingX="md">
@@ -19,7 +20,7 @@ function LiveLink({ page }: { page: Page }): ReactNode {
           {shortUrl(page.url)}
         </Text>
       </Row>
-      <IconButton icon="copy" label="Copy link" onPress={copy} />
+      {mayShare && <IconButton icon="copy" label="Copy link" onPress={copy} />}
       <IconButton icon="external-link" label="Open page" onPress={open} />
     </Row>
   );
@@ -28,7 +29,7 @@ function LiveLink({ page }: { page: Page }): ReactNode {
 export function ProfileCard({ page, onEdit }: { page: Page; onEdit(): void }): ReactNode {
   const photo = usePictureUri(page.avatarUrl);
   const bio = page.bio.replace(/\s+/g, " ") || "Add a bio";
-  const mayShare = hasRight(page, useUser().id, "manage");
+
   return (
     <Group>
       <ListRow
@@ -42,7 +43,7 @@ export function ProfileCard({ page, onEdit }: { page: Page; onEdit(): void }): R
         }
         onPress={onEdit}
       />
-      {page.status === "published" && mayShare && <LiveLink page={page} />}
+      {page.status === "published" && <LiveLink page={page} />}
     </Group>
   );
 }

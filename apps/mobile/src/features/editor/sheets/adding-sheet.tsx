@@ -2,6 +2,7 @@ import type { NewBlock, Page } from "@fingerpost/rules/page";
 import { announce, Segmented, Text } from "@fingerpost/ui";
 import type { ReactNode } from "react";
 
+import { useUser } from "../../../lib/session";
 import { BlockForm } from "../../block-form/block-form";
 import { BlockPicker, PresetPicker } from "../../block-form/block-picker";
 import { LinkListForm } from "../../block-form/link-list-form";
@@ -25,6 +26,7 @@ interface Props {
 export function AddingSheet({ step, page, editor }: Props): ReactNode {
   const { open, close, startAdding, startPasting } = editor;
   const { spot } = step;
+  const mayUpgrade = useUser().id === page.ownerId && page.plan === "free";
   const backToPicker = (): void => open({ name: "picker", spot });
 
   function add(blocks: NewBlock[]): void {
@@ -78,6 +80,8 @@ export function AddingSheet({ step, page, editor }: Props): ReactNode {
         <LinkListForm
           pasted={step.pasted}
           room={roomOn(page)}
+          // With the page now full, asking for room opens Plan.
+          onSeePlans={mayUpgrade ? () => editor.hasRoomFor() : undefined}
           onSave={(links) => add(links.map((config) => ({ type: "link", config })))}
           onClose={close}
         />
