@@ -53,7 +53,8 @@ test("a visit from Instagram's browser counts once, reloads aside, and stores no
 test("the page reports how far down each visitor got", async ({ owner, server, newDevice }) => {
   const { url, stats } = await publish(owner, server, 60);
   for (const [index, deepest] of ["Link 1.", "Link 30."].entries()) {
-    const visitor = await newDevice();
+    // An emulated language is left off a beacon sent while leaving, which would be another visitor's.
+    const visitor = await newDevice({ locale: undefined });
     await visitor.goto(`${url}?utm_source=Newsletter`);
     await expect.poll(stats).toMatchObject({ views: index + 1 });
     const link = visitor.getByRole("link", { name: deepest });

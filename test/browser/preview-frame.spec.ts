@@ -132,7 +132,7 @@ test("labels outlive an edit, take no room and can be lifted", async ({ page }) 
   show(start);
   const room = await block.boundingBox();
 
-  feed.label({ [id]: { text: "Seen by 80%", share: 0.8 } });
+  feed.label({ [id]: "Seen by 80%" });
   show({ ...start, blocks: [{ id, ...link("Store") }] });
   await expect(block).toHaveText("Store");
   expect(await label()).toBe('"Seen by 80%"');

@@ -45,6 +45,10 @@ const test = base.extend<{
   async compare({ page, owner, open, newDevice }, provide) {
     const { id, url, avatarUrl } = await publishFullPage(owner.api);
     const visitor = await newDevice({ reducedMotion: "reduce" });
+    // With a cache, Chromium would show a larger size of a picture that an earlier design fetched.
+    const devTools = await visitor.context().newCDPSession(visitor);
+    await devTools.send("Network.enable");
+    await devTools.send("Network.setCacheDisabled", { cacheDisabled: true });
     await page.emulateMedia({ reducedMotion: "reduce" });
     await provide(async (designs) => {
       test.slow();

@@ -21,5 +21,6 @@ export function chromiumOptions() {
   if (!executablePath) {
     throw new StartError("Can't find Chromium. Install it, or set CHROMIUM_PATH to its program.");
   }
-  return { executablePath, args: ["--disable-gpu"] };
+  // Repainting part of a tile smooths edges a little differently from painting it whole.
+  return { executablePath, args: ["--disable-gpu", "--disable-partial-raster"] };
 }

@@ -19,8 +19,7 @@ function drawLabels(): void {
   for (const block of document.querySelectorAll<HTMLElement>(".block")) {
     const label = labels[block.id];
     if (label) {
-      block.dataset.label = label.text;
-      block.style.setProperty("--share", String(label.share ?? 0));
+      block.dataset.label = label;
     } else {
       delete block.dataset.label;
     }

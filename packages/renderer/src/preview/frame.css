@@ -15,22 +15,11 @@ html {
   position: relative;
 }
 
-[data-label]::before,
 [data-label]::after {
+  content: attr(data-label);
   position: absolute;
   z-index: 1;
   pointer-events: none;
-}
-
-[data-label]::before {
-  content: "";
-  inset: 0;
-  border-radius: var(--radius);
-  background: linear-gradient(90deg, #4d7cfe3d calc(var(--share) * 100%), #0000 0);
-}
-
-[data-label]::after {
-  content: attr(data-label);
   top: -9px;
   right: 8px;
   max-width: calc(100% - 16px);
@@ -43,4 +32,9 @@ html {
     600 11px/14px system-ui,
     sans-serif;
   font-variant-numeric: tabular-nums;
+}
+
+/* Icons reach the top of their block, where a card has padding. */
+[data-type="socials"][data-label]::after {
+  top: -20px;
 }

@@ -11,8 +11,8 @@ export interface Patch {
   fonts: (WebFont & { base64: string })[];
 }
 
-/** Laid over blocks, by block id. A `share` from 0 to 1 is drawn as a bar. */
-export type BlockLabels = Record<string, { text: string; share?: number }>;
+/** Laid over blocks, by block id. */
+export type BlockLabels = Record<string, string>;
 
 export type TapTarget = { kind: "profile" } | { kind: "block"; id: string };
 

@@ -5,6 +5,8 @@
   /* The large viewport, so that nothing jumps when a phone's toolbar slides away. */
   height: 100vh;
   overflow: hidden;
+  /* Always a layer of its own, so that a frame blends it exactly as a whole page does. */
+  will-change: transform;
 
   & img {
     width: 100%;

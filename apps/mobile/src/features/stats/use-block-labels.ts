@@ -15,7 +15,7 @@ function overlayOf({ views, blocks }: PageStats): Overlay {
     return { labels: undefined, caption: `No visits in the last ${USUAL_RANGE} days` };
   const labels = blocks.map(({ blockId, seenRate, clickThroughRate }) => {
     const text = `Seen ${Math.round(seenRate)}% · Tapped ${formatRate(clickThroughRate)}`;
-    return [blockId, { text, share: seenRate / 100 }];
+    return [blockId, text];
   });
   return {
     labels: Object.fromEntries(labels),
