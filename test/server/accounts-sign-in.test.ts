@@ -84,7 +84,7 @@ describe("signing up", () => {
     await answerTo(await visitor.signUp({ body: { email, password: "a first password" } }));
     expect(await databaseText(server)).toContain(email);
     server.clock.advance(2 * HOUR_MS);
-    await sweepAccounts.run(server.context, undefined, { isLast: true });
+    await sweepAccounts.run(server.context);
     expect(await databaseText(server)).not.toContain(email);
   });
 
