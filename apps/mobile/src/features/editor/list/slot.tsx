@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, type Ref, useState } from "react";
-import type { View, ViewProps, ViewStyle } from "react-native";
+import type { View, ViewStyle } from "react-native";
 import Animated, {
   type SharedValue,
   useAnimatedReaction,
@@ -16,14 +16,21 @@ type Slots = Pick<Carrying, "rows" | "carried"> & { gap: SharedValue<number>; pi
 
 export const SlotsContext = createContext<Slots | null>(null);
 
-type Props = Omit<ViewProps, "style"> & { index: number; style: ViewStyle; ref: Ref<View> };
+// The list's `onLayout` is left out: rows never resize by themselves, and FlashList throws when a
+// late report names an index that a deletion has taken away.
+interface Props {
+  index: number;
+  style: ViewStyle;
+  ref: Ref<View>;
+  children: ReactNode;
+}
 
 /**
  * A cell of the list. React places it once, when it is handed a block, and from then on only the UI
  * thread shifts it. Were both to move it at a drop, they would do so on different frames, and the
  * rows would jump.
  */
-export function Slot({ index, style, ...cell }: Props): ReactNode {
+export function Slot({ index, style, ref, children }: Props): ReactNode {
   const { rows, carried, gap, pitch } = useProvided(SlotsContext, "The rows");
   const id = rows[index]?.id;
   const from = carried?.isHeld ? carried.from : null;
@@ -48,5 +55,9 @@ export function Slot({ index, style, ...cell }: Props): ReactNode {
   const shifted = useAnimatedStyle(() => ({ marginTop: shift.get() }));
   const placed = { top: homeIndex * pitch, opacity: isCarried ? 0 : 1 };
 
-  return <Animated.View {...cell} testID="block-slot" style={[style, placed, shifted]} />;
+  return (
+    <Animated.View ref={ref} testID="block-slot" style={[style, placed, shifted]}>
+      {children}
+    </Animated.View>
+  );
 }
