@@ -48,12 +48,39 @@ test("a calendar file folds and escapes a long title", async () => {
   expect(file.replaceAll("\r\n ", "")).toContain(`SUMMARY:${title.replace(";", "\\;")}`);
 });
 
-test("a paid booking's receipt still gives its time once the page is gone", async () => {
+test("a past booking's receipt still gives its time once the page is gone", async () => {
+  const shop = await shopOf(booking(PRICE));
+  const made = await shop.book();
+  await pay(made);
+  server.clock.set(slotAt("19:00"));
+  await shop.api.deletePage({ params: shop.params });
+  expect(await shop.receipt(made.payUrl!)).toContain("18:00–19:00 (UTC)");
+});
+
+test("deleting a page cancels and refunds its upcoming bookings", async () => {
   const shop = await shopOf(booking(PRICE));
   const made = await shop.book();
   await pay(made);
   await shop.api.deletePage({ params: shop.params });
-  expect(await shop.receipt(made.payUrl!)).toContain("18:00–19:00 (UTC)");
+  expect(await shop.receipt(made.payUrl!)).toContain("Refunded");
+  expect(await subjects(shop.email)).toContain("Cancelled: Wheel class");
+});
+
+test("cancelling without a payment account promises no refund, and asks the seller for one", async () => {
+  const shop = await shopOf(booking(PRICE));
+  const made = await shop.book();
+  await pay(made);
+  await shop.api.disconnectPayments();
+  await shop.api.cancelBooking({ params: { ...shop.params, bookingId: made.id } });
+  expect(JSON.stringify(await mail.sentTo(shop.email))).toContain("not been refunded yet");
+  expect(await subjects(shop.user.email)).toContain("Refund needed: Wheel class");
+});
+
+test("one e-mail address gets ten upcoming bookings on a page", async () => {
+  const [last, ...slots] = Array.from({ length: 11 }, (_, hour) => slotAt(`${hour + 10}:00`));
+  const shop = await shopOf(booking({ slots: [last, ...slots] }));
+  for (const slotStart of slots) await shop.book({ slotStart });
+  await expect(shop.book({ slotStart: last })).rejects.toThrow("up to 10 upcoming bookings");
 });
 
 test("only an offered time that is still to come can be booked", async () => {
@@ -210,11 +237,16 @@ test("bookings and their orders are paged", async () => {
   const slots = Array.from({ length: 52 }, (_, index) =>
     new Date(Date.parse(slotAt("00:00")) + index * 60 * MINUTE_MS).toISOString(),
   );
-  const { api, params, page, email } = await shopOf(booking({ ...PRICE, slots }));
+  const { api, params, page } = await shopOf(booking({ ...PRICE, slots }));
   for (const slotStart of slots) {
     const visitor = checkedApi(server.url, undefined, { "user-agent": slotStart });
     await visitor.createBooking({
-      body: { blockId: page.blocks[0].id, slotStart, name: "Ada", email },
+      body: {
+        blockId: page.blocks[0].id,
+        slotStart,
+        name: "Ada",
+        email: `${randomUUID()}@example.com`,
+      },
     });
   }
 

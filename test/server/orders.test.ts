@@ -22,6 +22,11 @@ describe("the payment account", () => {
     const kept = [await api.getPayments(), await server.context.db.select().from(paymentAccounts)];
     expect(JSON.stringify(kept)).not.toContain(keys.keySecret);
 
+    const slip = api.connectPayments({ body: { ...keys, keySecret: "wrong" } });
+    await expect(slip).rejects.toThrow("your present ones were kept");
+    expect(await html()).toContain("₹199");
+
+    await api.disconnectPayments();
     const wrong = await api.connectPayments({ body: { ...keys, keySecret: "wrong" } });
     expect(wrong).toEqual({ keyId: keys.keyId, status: "failed" });
     expect(await html()).not.toContain("Recipe book");
@@ -36,11 +41,20 @@ describe("the payment account", () => {
 
   test("is unverified when connected during an outage, until the sweep gets an answer", async () => {
     const { api, keys, sweep } = await shopOf(product);
+    await api.disconnectPayments();
     provider.conditions.isDown = true;
     expect((await api.connectPayments({ body: keys })).status).toBe("unverified");
     provider.conditions.isDown = false;
     await sweep();
     expect((await api.getPayments()).account?.status).toBe("active");
+  });
+
+  test("leaves no order open that was made while it was being disconnected", async () => {
+    const { api, order, statuses } = await shopOf(product);
+    await Promise.all([order(), order(), order()]);
+    const keepBuying = (): Promise<string> => order().then(keepBuying, ({ code }) => code);
+    await Promise.all([api.disconnectPayments(), keepBuying(), keepBuying()]);
+    expect(new Set(await statuses())).toEqual(new Set(["failed"]));
   });
 
   test("stays active through an outage, and fails when its keys stop working", async () => {

@@ -66,6 +66,6 @@ export async function openShop(server: TestServer, { mode = "live", seller, ...o
     html: () => read(page.url),
     receipt: async (payUrl: string) =>
       read((await server.standIns.selling.linkAt(payUrl)).callback_url),
-    sweep: () => sweepOrders.run(server.context, undefined, { isLast: true }),
+    sweep: () => sweepOrders.run(server.context),
   };
 }

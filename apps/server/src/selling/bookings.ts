@@ -6,26 +6,39 @@ import { type BookingRow, bookings } from "@fingerpost/database/schema/selling";
 import { bookingPrice } from "@fingerpost/rules/blocks/booking";
 import { formatBookedTime, freeSlots, HOLD_MINUTES, slotEndOf } from "@fingerpost/rules/slots";
 import { MINUTE_MS, timeZoneSchema } from "@fingerpost/rules/time";
-import { and, eq } from "drizzle-orm";
+import { and, eq, gt, or, type SQL } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { invalid, notFound } from "../http/refusals";
 import { findLiveBlock } from "../pages/live-block";
 import { lockPage } from "../pages/versions";
 import { providerFailure } from "./accounts";
-import { claimSlot, releaseBooking } from "./availability";
-import { cancelledMails, confirmedMails } from "./mails";
+import { claimSlot, isHeldAt, releaseBooking } from "./availability";
+import { cancelledMails, confirmedMails, refundByHandMails } from "./mails";
 import { notOffered, openOrder } from "./orders";
 import { loadSale, lockSale, newReceiptToken, queueMails, receiptUrlOf } from "./sale";
 import { markRefundDue, settleOrder } from "./settle";
 
-const TAKEN = "That time has just been taken. Choose another.";
+const MAX_UPCOMING_PER_EMAIL = 10;
+const TAKEN = `That time has just been taken. If you started paying for it, it is free again within ${HOLD_MINUTES} minutes.`;
+const TOO_MANY = `One e-mail address can have up to ${MAX_UPCOMING_PER_EMAIL} upcoming bookings here.`;
 
 type Booked = Pick<BookingRow, "id" | "status"> & { receiptUrl: string; payUrl?: string };
+
+function upcomingOn(pageId: string, now: Date): SQL | undefined {
+  const stands = or(eq(bookings.status, "confirmed"), isHeldAt(now));
+  return and(eq(bookings.pageId, pageId), gt(bookings.slotStart, now), stands);
+}
 
 function store(context: Context, booking: BookingRow): Promise<void> {
   return context.db.transaction(async (transaction) => {
     await lockPage(transaction, booking.pageId);
+    const theirs = and(
+      upcomingOn(booking.pageId, context.now()),
+      eq(bookings.email, booking.email),
+    );
+    if ((await transaction.$count(bookings, theirs)) >= MAX_UPCOMING_PER_EMAIL)
+      throw invalid("email", TOO_MANY);
     if (!(await claimSlot(transaction, booking, context.now()))) {
       throw new ApiError(409, "slot_taken", TAKEN, { slotStart: TAKEN });
     }
@@ -102,11 +115,20 @@ export async function cancelBooking(context: Context, pageId: string, id: string
     const sale = await lockSale(context, transaction, found);
     await releaseBooking(transaction, { ...found, heldUntil: null });
     if (sale?.booking?.status === "confirmed") {
-      if (sale.order) await markRefundDue(transaction, sale.order.id, context.now());
-      await queueMails(transaction, cancelledMails(sale));
+      const lacksKeys = sale.order && !sale.page?.paymentsActive;
+      if (sale.order && !lacksKeys) await markRefundDue(transaction, sale.order.id, context.now());
+      await queueMails(transaction, lacksKeys ? refundByHandMails(sale) : cancelledMails(sale));
     }
     return sale?.order;
   });
   // What the provider can't do now is left to the sweep.
   if (order) await settleOrder(context, order, { cancel: true }).catch(providerFailure);
+}
+
+export async function cancelUpcomingBookings(context: Context, pageId: string): Promise<void> {
+  const upcoming = await context.db
+    .select()
+    .from(bookings)
+    .where(upcomingOn(pageId, context.now()));
+  for (const { id } of upcoming) await cancelBooking(context, pageId, id);
 }

@@ -1,9 +1,10 @@
 import { ApiError } from "@fingerpost/contract/errors";
-import { orders } from "@fingerpost/database/schema/selling";
+import { orders, type PaymentAccountRow } from "@fingerpost/database/schema/selling";
 import { and, eq, or } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { providerFailure } from "./accounts";
+import { cancelUpcomingBookings } from "./bookings";
 import { settleOrder } from "./settle";
 
 const UNREACHABLE =
@@ -11,12 +12,15 @@ const UNREACHABLE =
 
 /**
  * Settles or cancels every open order, and sends refunds that are due, before their keys or their
- * page go. Keys that no longer work can close nothing, so they hold nothing up.
+ * page go. A page's upcoming bookings are cancelled too. Keys that no longer work can close
+ * nothing, so they hold nothing up.
  */
 export async function closeOpenOrders(
   context: Context,
   whose: { sellerId: string } | { pageId: string },
+  formerAccount?: PaymentAccountRow,
 ): Promise<void> {
+  if ("pageId" in whose) await cancelUpcomingBookings(context, whose.pageId);
   const open = await context.db
     .select()
     .from(orders)
@@ -27,7 +31,9 @@ export async function closeOpenOrders(
       ),
     );
   for (const order of open) {
-    const failure = await settleOrder(context, order, { cancel: true }).catch(providerFailure);
+    const failure = await settleOrder(context, order, { cancel: true, formerAccount }).catch(
+      providerFailure,
+    );
     if (failure?.kind === "badKeys") return;
     if (failure?.kind === "unreachable") throw new ApiError(503, "provider_away", UNREACHABLE);
   }

@@ -52,7 +52,7 @@ export function confirmedMails(sale: Sale): Mail[] {
   if (booking) {
     return [
       ...toBuyer(sale, ["Booked", `Your booking with ${pageTitle} is confirmed.`]),
-      ...toSeller(sale, ["New booking", `${buyerOf(sale)} booked on ${pageTitle}.`]),
+      ...toSeller(sale, ["New booking", `${pageTitle} has a booking from ${buyerOf(sale)}.`]),
     ].map((mail) => ({ ...mail, attachments: [calendarFile(sale, booking)] }));
   }
   // Anyone can pay a test order, so what it would deliver goes to the seller alone.
@@ -64,7 +64,11 @@ export function confirmedMails(sale: Sale): Mail[] {
       `Thank you. ${pageTitle} has received your payment.`,
       !isTest && delivery,
     ]),
-    ...toSeller(sale, ["New payment", `${buyerOf(sale)} paid on ${pageTitle}.`, withheld]),
+    ...toSeller(sale, [
+      "New payment",
+      `${pageTitle} has a payment from ${buyerOf(sale)}.`,
+      withheld,
+    ]),
   ];
 }
 
@@ -74,6 +78,22 @@ export function cancelledMails(sale: Sale): Mail[] {
     `${sale.pageTitle} has cancelled your booking.`,
     sale.order && "Your payment is being refunded in full.",
   ]);
+}
+
+/** For a paid booking that is cancelled when there are no working keys to refund it with. */
+export function refundByHandMails(sale: Sale): Mail[] {
+  return [
+    ...toBuyer(sale, [
+      "Cancelled",
+      `${sale.pageTitle} has cancelled your booking.`,
+      "Your payment has not been refunded yet. We have asked them to refund it.",
+    ]),
+    ...toSeller(sale, [
+      "Refund needed",
+      `You cancelled a paid booking by ${buyerOf(sale)} while payments were not connected.`,
+      `Refund it in your Razorpay dashboard: ${sale.order?.paymentId}`,
+    ]),
+  ];
 }
 
 export function tooLateMails(sale: Sale): Mail[] {

@@ -17,6 +17,7 @@ import { findLiveBlock } from "../pages/live-block";
 import type { StoredPage } from "../pages/load";
 import { findPaymentAccount, providerFailure, withKeys } from "./accounts";
 import { newReceiptToken, receiptUrlOf } from "./sale";
+import { settleOrder } from "./settle";
 
 export const LINK_LIFE_MS = 30 * MINUTE_MS;
 
@@ -77,18 +78,29 @@ export async function openOrder(context: Context, page: StoredPage, goods: Goods
     );
   }
 
-  await db.insert(orders).values({
-    ...goods,
-    id,
-    sellerId: page.ownerId,
-    pageId: page.id,
-    pageTitle: page.title,
-    isTest: isTestKey(account.keyId),
-    providerOrderId: link.id,
-    payUrl: link.url,
-    nextCheckAt: now,
-    createdAt: now,
-  });
+  const [order] = await db
+    .insert(orders)
+    .values({
+      ...goods,
+      id,
+      sellerId: page.ownerId,
+      pageId: page.id,
+      pageTitle: page.title,
+      isTest: isTestKey(account.keyId),
+      providerOrderId: link.id,
+      payUrl: link.url,
+      nextCheckAt: now,
+      createdAt: now,
+    })
+    .returning();
+  // Keys that went while the link was being made could never confirm its payment.
+  const present = await findPaymentAccount(context, page.ownerId);
+  if (order && present?.sealedSecret !== account.sealedSecret) {
+    await settleOrder(context, order, { cancel: true, formerAccount: account }).catch(
+      providerFailure,
+    );
+    throw notOffered();
+  }
   return { id, payUrl: link.url };
 }
 

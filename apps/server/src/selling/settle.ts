@@ -1,5 +1,5 @@
 import type { Queries } from "@fingerpost/database/connection";
-import { type OrderRow, orders } from "@fingerpost/database/schema/selling";
+import { type OrderRow, orders, type PaymentAccountRow } from "@fingerpost/database/schema/selling";
 import type { LinkState } from "@fingerpost/providers/payments/provider";
 import { isLaterStatus } from "@fingerpost/rules/selling";
 import { eq } from "drizzle-orm";
@@ -68,10 +68,10 @@ async function record(context: Context, order: OrderRow, state: LinkState): Prom
 export async function settleOrder(
   context: Context,
   order: OrderRow,
-  { cancel = false } = {},
+  { cancel, formerAccount }: { cancel?: boolean; formerAccount?: PaymentAccountRow } = {},
 ): Promise<undefined> {
   const { payments } = context.services;
-  const account = await findPaymentAccount(context, order.sellerId);
+  const account = formerAccount ?? (await findPaymentAccount(context, order.sellerId));
   if (!account) return;
 
   await withKeys(context, account, async (keys) => {

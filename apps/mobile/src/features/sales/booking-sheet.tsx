@@ -16,8 +16,10 @@ interface Props {
   onClose(): void;
 }
 
-function consequences({ status, order }: Booking): string {
+function consequences({ status, order }: Booking, { paymentsActive }: Page): string {
   if (status === "held") return "The time is free again, and they can no longer pay for it.";
+  if (order && !paymentsActive)
+    return "Payments aren't connected, so you will have to refund them in Razorpay yourself.";
   const refund = order ? ` and ${formatMoney(order)} back` : "";
   return `The time is free again. They get an e-mail${refund}.`;
 }
@@ -29,7 +31,7 @@ export function BookingSheet({ page, booking, isOver, onClose }: Props): ReactNo
   async function askToCancel(): Promise<void> {
     const agreed = await confirm({
       title: "Cancel this booking?",
-      message: consequences(booking),
+      message: consequences(booking, page),
       confirmLabel: "Cancel it",
       cancelLabel: "Keep it",
       danger: true,

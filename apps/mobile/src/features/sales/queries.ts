@@ -16,6 +16,7 @@ import { useApi } from "../../lib/api";
 const WATCH_MS = 10 * SECOND_MS;
 
 const PAGING = {
+  refetchInterval: WATCH_MS,
   initialPageParam: null as string | null,
   // Buyers' details are not left in the device's storage.
   meta: { persist: false },
@@ -29,8 +30,6 @@ export function useOrders(id: string): UseInfiniteQueryResult<Order[]> {
     queryFn: ({ pageParam: cursor }) => api.listOrders({ params: { id }, query: { cursor } }),
     getNextPageParam: (last) => last.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.orders),
-    refetchInterval: ({ state }) =>
-      Boolean(state.data?.pages[0]?.orders.some(({ status }) => status === "created")) && WATCH_MS,
   });
 }
 

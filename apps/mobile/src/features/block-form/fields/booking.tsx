@@ -21,7 +21,7 @@ function BookingFields({ form: { control }, page }: FieldsProps<BookingValues>):
       <FormText control={control} name="durationMinutes" label="Length in minutes" kind="number" />
       <PriceFields control={control} placeholder="Free" />
       {price.trim() !== "" && <PaymentsNotice page={page} />}
-      <SlotFields control={control} timeZone={page.timeZone} />
+      <SlotFields control={control} page={page} />
     </>
   );
 }

@@ -1,10 +1,12 @@
 import type { Currency } from "@fingerpost/rules/currencies";
+import type { Page } from "@fingerpost/rules/page";
 import { formatSlot, weeklySlots, zoneName } from "@fingerpost/rules/slots";
 import { Button, Card, Chip, DateTimeField, Row, Select } from "@fingerpost/ui";
 import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 
 import { serverNow } from "../../../../lib/server-clock";
+import { useTakenRanges } from "../../../sales/queries";
 
 export type BookingValues = {
   title: string;
@@ -28,11 +30,13 @@ interface Picked {
 
 interface Props {
   control: Control<BookingValues>;
-  timeZone: string;
+  page: Page;
 }
 
 /** A picked time joins the slots at once, so saving without "Add another time" loses nothing. */
-export function SlotFields({ control, timeZone }: Props): ReactNode {
+export function SlotFields({ control, page }: Props): ReactNode {
+  const { timeZone } = page;
+  const taken = new Set(useTakenRanges(page)?.map(({ start }) => start));
   const { field, fieldState } = useController({ control, name: "slots" });
   const [picked, setPicked] = useState<Picked>({ first: null, weeks: "1", added: [] });
   const now = serverNow();
@@ -77,7 +81,7 @@ export function SlotFields({ control, timeZone }: Props): ReactNode {
             <Chip
               key={slot}
               icon="x"
-              label={formatSlot(slot, timeZone, now)}
+              label={formatSlot(slot, timeZone, now) + (taken.has(slot) ? " · booked" : "")}
               onPress={() => field.onChange(field.value.filter((other) => other !== slot))}
             />
           ))}
