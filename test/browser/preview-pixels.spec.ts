@@ -1,3 +1,5 @@
+import { DRAWINGS } from "@fingerpost/dev/seed/drawings";
+import { uploadDrawing } from "@fingerpost/dev/seed/pictures";
 import { BLOCK_TYPES } from "@fingerpost/rules/block-types";
 import { MOVING_BACKGROUND_IDS } from "@fingerpost/rules/design/backgrounds";
 import { type Design, LAYOUTS } from "@fingerpost/rules/design/choices";
@@ -11,6 +13,17 @@ import { expect, test as base } from "./support/fixtures";
 import { publishFullPage } from "./support/full-page";
 
 const pixelsOf = (png: Buffer) => sharp(png).ensureAlpha().raw().toBuffer();
+
+/** Chromium smooths a picture's corners differently when it arrived after the first layout. */
+async function layOutAfresh(body: HTMLElement) {
+  await Promise.allSettled([
+    document.fonts.ready,
+    ...Array.from(document.images, (image) => image.decode()),
+  ]);
+  body.hidden = true;
+  body.getBoundingClientRect();
+  body.hidden = false;
+}
 
 async function expectSamePixels(app: Page, visitor: Page, url: string) {
   const iframe = app.getByTitle("Page preview");
@@ -26,6 +39,7 @@ async function expectSamePixels(app: Page, visitor: Page, url: string) {
   await visitor.goto(url);
   await expect
     .poll(async () => {
+      for (const shown of [preview, visitor]) await shown.locator("body").evaluate(layOutAfresh);
       const clip = (await iframe.boundingBox())!;
       const [shown, published] = await Promise.all([
         app.screenshot({ clip }).then(pixelsOf),
@@ -43,16 +57,12 @@ const test = base.extend<{
   compare: (designs: (picture: string) => Partial<Design>[]) => Promise<void>;
 }>({
   async compare({ page, owner, open, newDevice }, provide) {
-    const { id, url, avatarUrl } = await publishFullPage(owner.api);
+    const { id, url } = await publishFullPage(owner.api);
     const visitor = await newDevice({ reducedMotion: "reduce" });
-    // With a cache, Chromium would show a larger size of a picture that an earlier design fetched.
-    const devTools = await visitor.context().newCDPSession(visitor);
-    await devTools.send("Network.enable");
-    await devTools.send("Network.setCacheDisabled", { cacheDisabled: true });
     await page.emulateMedia({ reducedMotion: "reduce" });
     await provide(async (designs) => {
       test.slow();
-      for (const design of designs(avatarUrl!)) {
+      for (const design of designs(await uploadDrawing(owner.api, DRAWINGS.avatar))) {
         await test.step(JSON.stringify(design), async () => {
           await owner.api.changePage({ params: { id }, body: design });
           await open(`/pages/${id}/preview`);

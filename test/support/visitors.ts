@@ -42,7 +42,8 @@ export async function sendVisits(
     Array.from({ length: views }, async (_, index) => {
       const send = visitorTo(new URL(page.url).origin, page.id);
       await send("view", { utmSource });
-      for (let tap = 0; index < tappers && tap < tapsEach; tap++) await send("tap", { blockId });
+      if (index >= tappers) return;
+      for (let tap = 0; tap < tapsEach; tap++) await send("tap", { blockId });
     }),
   );
 }

@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { existsSync } from "node:fs";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
+import { fileURLToPath } from "node:url";
 
 import { FONT_IDS, type FontId, FONTS } from "@fingerpost/rules/design/fonts";
 import { type Font, openSync } from "fontkit";
@@ -42,6 +43,15 @@ function charactersOf({ ranges }: CharacterSet): string {
   return String.fromCodePoint(...points);
 }
 
+/** Browsers refuse a font with no letters in it. */
+function hasAnyOf(font: FontId, characters: CharacterSet): boolean {
+  const source = fileURLToPath(sourceOf(font, characters));
+  const points = existsSync(source) ? (openSync(source) as Font).characterSet : [];
+  return points.some((point) =>
+    characters.ranges.some(([first, last]) => point >= first && point <= last),
+  );
+}
+
 /** A file is named for what it is made from, so it is cut once and can be cached for ever. */
 async function cut(font: FontId, characters: CharacterSet, how: Cut): Promise<string> {
   const source = await readFile(sourceOf(font, characters));
@@ -72,8 +82,7 @@ async function cutFixedWeight(font: FontId, how: Cut, systemWidth: number) {
 async function cutFont(font: FontId) {
   const web: Record<string, string> = {};
   for (const [name, characters] of Object.entries(CHARACTER_SETS)) {
-    if (existsSync(sourceOf(font, characters)))
-      web[name] = await cut(font, characters, FOR_THE_WEB);
+    if (hasAnyOf(font, characters)) web[name] = await cut(font, characters, FOR_THE_WEB);
   }
   const system = SYSTEM_WIDTHS[FONTS[font].kind];
   return {
