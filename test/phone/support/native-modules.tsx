@@ -5,6 +5,7 @@ import "react-native-gesture-handler/jestSetup";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 import { device as mockDevice } from "./device";
@@ -67,10 +68,15 @@ jest.mock("react-native-webview", () => {
   return { __esModule: true, default: WebView, WebView };
 });
 
+// Reanimated follows a list's offset by its native tag.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
+
 setUpTests();
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
+  // The whole app runs here, with its own timers and animations, which no `act` could enclose.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
   jest.clearAllMocks();
   mockDevice.keychain.clear();
   mockDevice.network.isConnected = true;
