@@ -10,7 +10,7 @@ export type PageContent = Profile &
   Design &
   Pick<Page, "blocks" | "plan" | "planExpiresAt" | "paymentsActive">;
 
-export type VisibleBlock = { id: string } & ShownContent;
+type VisibleBlock = { id: string } & ShownContent;
 
 /** The renderer's input. It holds public fields only. */
 export type VisiblePage = Profile & Design & { blocks: VisibleBlock[] };

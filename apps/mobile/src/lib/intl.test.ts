@@ -9,6 +9,11 @@ it("tells the time in any zone, and still knows the device's, with the phone's p
   const timeIn = (zone) => format("2027-03-15T12:30:00Z", "HH:mm", { in: tz(zone) });
 
   expect(Intl.DateTimeFormat.polyfilled).toBe(true);
-  expect(["Asia/Kolkata", "Asia/Calcutta", "America/New_York", "UTC"].map(timeIn)).toEqual(["18:00", "18:00", "08:30", "12:30"]);
+  expect(["Asia/Kolkata", "Asia/Calcutta", "America/New_York", "UTC"].map(timeIn)).toEqual([
+    "18:00",
+    "18:00",
+    "08:30",
+    "12:30",
+  ]);
   expect(deviceTimeZone()).toBe("Europe/Berlin");
 });

@@ -34,7 +34,8 @@ export function moveBlocks(
       .select({
         id: blocks.id,
         place: blocks.place,
-        deleted: blocks.deleted, hidden: blocks.hidden,
+        deleted: blocks.deleted,
+        hidden: blocks.hidden,
         stamps: blocks.stamps,
       })
       .from(blocks)
@@ -50,7 +51,14 @@ export function moveBlocks(
       where ${blocks.id} = moved.id and ${inArray(blocks.id, idsOf(moved))}`);
     await raiseVersion(transaction, { pageId });
     const after = inOrder(before, moved);
-    await recordMoves(transaction, { page, now, before: shownIds(before), after: shownIds(after), placed: idsOf(moved), byList });
+    await recordMoves(transaction, {
+      page,
+      now,
+      before: shownIds(before),
+      after: shownIds(after),
+      placed: idsOf(moved),
+      byList,
+    });
     return idsOf(after);
   });
 }
