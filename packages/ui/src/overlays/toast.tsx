@@ -47,7 +47,6 @@ export function ToastHost({ position }: { position: "top" | "bottom" }): ReactNo
   useEffect(() => {
     if (!notice) return;
     Toast.show({
-      type: "notice",
       props: notice,
       visibilityTime: endsAt - Date.now(),
       onHide: () => useToast.setState({ notice: null }),
@@ -58,6 +57,7 @@ export function ToastHost({ position }: { position: "top" | "bottom" }): ReactNo
     <ThemeContext value={oppositeOf(useTheme())}>
       <Toast
         config={config}
+        type="notice"
         animationConfig={animation}
         position={position}
         topOffset={insets.top + space.sm}
