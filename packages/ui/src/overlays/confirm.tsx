@@ -32,7 +32,11 @@ export function ConfirmDialog(): ReactNode {
   const decline = (): void => asking.answer(false);
   return (
     <Layer label={title} onRequestClose={decline} style={styles.stage}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.dialog}
+        contentContainerStyle={styles.content}
+      >
         <Text variant="heading" heading={2} lines={4}>
           {title}
         </Text>

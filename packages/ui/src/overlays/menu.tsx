@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import type { Action } from "../controls/button";
 import { Group } from "../layout/group";
 import { ListRow } from "../layout/list-row";
+import { DISMISSAL_MS } from "./dismissal";
 import { Sheet } from "./sheet";
 
 export type MenuItem = Action & { detail?: string; danger?: boolean; disabled?: boolean };
@@ -12,9 +13,11 @@ type MenuProps = {
   items: readonly MenuItem[];
   onRequestClose: () => void;
   besidePreview?: boolean;
+  /** The items open a share sheet or picker, which has to wait for the menu to go. */
+  opensSystemSheet?: boolean;
 };
 
-export function Menu({ items, ...sheet }: MenuProps): ReactNode {
+export function Menu({ items, opensSystemSheet, ...sheet }: MenuProps): ReactNode {
   return (
     <Sheet {...sheet}>
       <Group>
@@ -27,7 +30,8 @@ export function Menu({ items, ...sheet }: MenuProps): ReactNode {
             trailing={null}
             onPress={() => {
               sheet.onRequestClose();
-              onPress();
+              if (opensSystemSheet && DISMISSAL_MS > 0) setTimeout(onPress, DISMISSAL_MS);
+              else onPress();
             }}
           />
         ))}

@@ -9,6 +9,7 @@ import { PREVIEW_WIDTH_PT, radius, space } from "../theme/tokens";
 import { confirm } from "./confirm";
 import { SheetOverlayHost } from "./host";
 import { Layer } from "./layer";
+import { useLeaveGuard } from "./use-leave-guard";
 import { useSheetMotion } from "./use-sheet-motion";
 
 type SheetProps = {
@@ -58,6 +59,7 @@ function OpenSheet({
   const guarded = (leave: () => void): (() => void) =>
     unsaved ? () => void confirm(DISCARD).then((agreed) => agreed && leave()) : leave;
   const close = guarded(onRequestClose);
+  useLeaveGuard(!!unsaved, close);
   const { translateY, dragHandlers } = useSheetMotion(close, isWide);
 
   return (
