@@ -75,6 +75,34 @@ test("closing a half-filled New page asks first", async ({ page, owner: _owner, 
   await expect(page.getByRole("dialog")).toBeHidden();
 });
 
+test("the browser's Back button asks before losing what was typed", async ({
+  page,
+  owner,
+  open,
+}) => {
+  await makePage(owner.api);
+  await open("/");
+  await page.getByRole("button", { name: "Studio" }).click();
+  await page.getByRole("tab", { name: "Settings" }).click();
+  await page.getByRole("button", { name: /^Link/ }).click();
+  await page.getByLabel("Slug").fill("half-typed");
+  await page.evaluate(() => history.back());
+  await page.getByRole("button", { name: "Keep editing" }).click();
+  await expect(page.getByLabel("Slug")).toHaveValue("half-typed");
+  await expect(page).toHaveURL(/\/settings$/);
+});
+
+test("a long list of pages can be searched", async ({ open, server, newDevice }) => {
+  const account = await server.signUp({ plan: "pro" });
+  for (const title of ["Bowls", "Cups", "Jugs", "Plates", "Tiles", "Vases"]) {
+    await makePage(account.api, { title });
+  }
+  const page = await newDevice({ account });
+  await open("/", page);
+  await page.getByRole("searchbox").fill(" JUG ");
+  await expect(page.getByRole("button", { name: "visits today" })).toHaveText([/Jugs/]);
+});
+
 test("New page opens Plan for a Free account that has its one page", async ({
   page,
   owner,

@@ -2,7 +2,6 @@ import { allowanceRefusal, planAt } from "@fingerpost/rules/plans";
 import {
   Button,
   EmptyState,
-  Grid,
   IconButton,
   Mark,
   Row,
@@ -20,7 +19,7 @@ import { serverNow } from "../../lib/server-clock";
 import { useUser } from "../../lib/session";
 import { PlanNotice } from "../plan/plan-notice";
 import { NewPageSheet } from "./new-page-sheet";
-import { PageCard } from "./page-card";
+import { PageList } from "./page-list";
 import { usePages } from "./queries";
 
 const MOST_IN_ONE_COLUMN = 4;
@@ -70,11 +69,7 @@ export function PagesScreen(): ReactNode {
       <QueryView query={pages} skeleton={<Skeleton shape="card" count={2} />}>
         {(list) =>
           list.length > 0 ? (
-            <Grid columns={columns}>
-              {list.map((page) => (
-                <PageCard key={page.id} summary={page} />
-              ))}
-            </Grid>
+            <PageList pages={list} columns={columns} />
           ) : (
             <EmptyState
               icon="signpost"
