@@ -47,7 +47,7 @@ export function StatusRows({ page }: { page: Page }): ReactNode {
           icon="trash-2"
           title="Delete page"
           question={`Delete “${page.title}”?`}
-          consequence={`Its blocks, pictures, stats, contacts, bookings and list of sales go for good. The slug /${page.slug} stays yours for ${SLUG_HOLD_DAYS} days; then anyone can take it.`}
+          consequence={`Its blocks, pictures, stats, contacts and list of sales go for good, and upcoming bookings are cancelled. The slug /${page.slug} stays yours for ${SLUG_HOLD_DAYS} days; then anyone can take it.`}
           mutation={remove}
         />
       ) : (
