@@ -1,5 +1,6 @@
+import { randomInt } from "node:crypto";
 import { once } from "node:events";
-import { type AddressInfo, connect, createServer } from "node:net";
+import { connect } from "node:net";
 import { StartError } from "@fingerpost/server/start-error";
 
 export async function isListening(port: number): Promise<boolean> {
@@ -20,10 +21,8 @@ export async function requireFreePort(port: number, setting: string): Promise<vo
   }
 }
 
+/** From below the range that the system hands out, so no other socket takes it meanwhile. */
 export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  await once(server.close(), "close");
-  return port;
+  const port = randomInt(11_000, 32_768);
+  return (await isListening(port)) ? findFreePort() : port;
 }

@@ -32,7 +32,6 @@ const PICTURE_URL =
 export const pictureUrlSchema = z
   .string("Choose a picture")
   .trim()
-  .overwrite((url) => url.replace(/^https?:\/\/[^/]+/, ""))
   .regex(PICTURE_URL, "Choose a picture");
 
 export function pictureUrl(id: string, { width, height }: Size): string {

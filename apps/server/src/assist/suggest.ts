@@ -6,7 +6,7 @@ import { titleSchema } from "@fingerpost/rules/text";
 import { HOUR_MS } from "@fingerpost/rules/time";
 import { eq } from "drizzle-orm";
 
-import { defineLimit } from "../accounts/limits";
+import { defineLimit } from "../http/account-limits";
 import type { Context } from "../context";
 import type { Member } from "../http/guard";
 import { requireFeature } from "../http/plan-limits";

@@ -14,7 +14,7 @@ import { HOUR_MS } from "@fingerpost/rules/time";
 import { and, eq, sum } from "drizzle-orm";
 
 import type { Caller } from "../accounts/authenticate";
-import { defineLimit } from "../accounts/limits";
+import { defineLimit } from "../http/account-limits";
 import type { Context } from "../context";
 import { requireMember } from "../http/guard";
 import { invalid } from "../http/refusals";

@@ -9,7 +9,7 @@ import { STORE_NAMES } from "@fingerpost/rules/plans";
 import { HOUR_MS } from "@fingerpost/rules/time";
 import { eq } from "drizzle-orm";
 
-import { defineLimit } from "../accounts/limits";
+import { defineLimit } from "../http/account-limits";
 import { loadUser } from "../accounts/users";
 import type { Context } from "../context";
 import { invalid } from "../http/refusals";

@@ -5,7 +5,7 @@ import { HOUR_MS } from "@fingerpost/rules/time";
 import type { FastifyInstance } from "fastify";
 import * as z from "zod";
 
-import { defineLimit } from "../accounts/limits";
+import { defineLimit } from "../http/account-limits";
 import type { Context } from "../context";
 import { refusalFor } from "../http/errors";
 import { queueMail } from "../mail/queue";

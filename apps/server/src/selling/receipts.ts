@@ -6,7 +6,7 @@ import { MINUTE_MS } from "@fingerpost/rules/time";
 import { allowedDesign } from "@fingerpost/rules/visibility";
 import type { FastifyInstance } from "fastify";
 
-import { defineLimit } from "../accounts/limits";
+import { defineLimit } from "../http/account-limits";
 import type { Context } from "../context";
 import { sendDocument, sendNotFound } from "../public-page/send";
 import { providerFailure } from "./accounts";

@@ -9,7 +9,7 @@ import { DAY_MS, HOUR_MS } from "@fingerpost/rules/time";
 import { and, eq } from "drizzle-orm";
 
 import type { Caller } from "../accounts/authenticate";
-import { defineLimit } from "../accounts/limits";
+import { defineLimit } from "../http/account-limits";
 import type { Context } from "../context";
 import type { Member } from "../http/guard";
 import { invalid, notFound } from "../http/refusals";

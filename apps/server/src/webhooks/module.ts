@@ -1,6 +1,6 @@
 import { HOUR_MS } from "@fingerpost/rules/time";
 
-import { defineLimit } from "../accounts/limits";
+import { defineLimit } from "../http/account-limits";
 import { requireFeature } from "../http/plan-limits";
 import type { Module } from "../module";
 import { deliverWebhook, sendTestDelivery } from "./deliveries";

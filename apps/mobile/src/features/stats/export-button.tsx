@@ -22,6 +22,7 @@ export function ExportButton({ slug, stats }: { slug: string; stats: PageStats }
         onPress={() => setOpen(true)}
       />
       <Menu
+        opensSystemSheet
         open={isOpen}
         title={`Export the last ${stats.days.length} days`}
         onRequestClose={() => setOpen(false)}
