@@ -37,7 +37,7 @@ export function webFontsFor(family: FontId, text: string): WebFont[] {
   });
 }
 
-export function fontUrl({ file }: WebFont): string {
+function fontUrl({ file }: WebFont): string {
   return `/fonts/${file}`;
 }
 

@@ -6,7 +6,7 @@ import type { ComponentChildren } from "preact";
 import { renderToString } from "preact-render-to-string";
 
 import { SCRIPTS } from "../generated/scripts";
-import { fontFaceCss, fontUrl, webFontsFor } from "./fonts";
+import { fontFaceCss, webFontsFor } from "./fonts";
 import { FAVICON } from "./parts/mark";
 import type { RenderedDocument, ScriptName } from "./scene";
 
@@ -22,6 +22,7 @@ interface DocumentSource {
 
 export function htmlDocument(source: DocumentSource): RenderedDocument {
   const { design, body, leadsToPayment = false } = source;
+  // Not preloaded: Chromium would hold the first paint back for them.
   const fonts = webFontsFor(design.font, body);
   const css = fonts.map(fontFaceCss).join("") + source.css;
   const script = [...new Set(source.scripts)].map((name) => SCRIPTS[name]).join("");
@@ -33,15 +34,6 @@ export function htmlDocument(source: DocumentSource): RenderedDocument {
       {source.head}
       <meta name="theme-color" content={paletteOf(design).page} />
       <link rel="icon" href={FAVICON} />
-      {fonts.map((font) => (
-        <link
-          key={font.file}
-          rel="preload"
-          as="font"
-          href={fontUrl(font)}
-          crossorigin="anonymous"
-        />
-      ))}
       <style dangerouslySetInnerHTML={{ __html: css }} />
     </head>,
   );
