@@ -36,7 +36,12 @@ export async function makeScene(server: TestServer, webhookUrl: string) {
       .returning();
 
   const bookingAt = (time: string) => ({
-    body: { blockId: page.blocks[1]!.id, email, name: secret, slotStart: slotAt(time) },
+    body: {
+      blockId: page.blocks[1]!.id,
+      email: `${uniqueName()}.${email}`,
+      name: secret,
+      slotStart: slotAt(time),
+    },
   });
 
   const [contact, booked, [invited]] = await Promise.all([

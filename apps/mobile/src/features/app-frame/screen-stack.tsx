@@ -1,6 +1,13 @@
 import { useReducedMotion, useTheme } from "@fingerpost/ui";
 import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { type ReactNode, useMemo } from "react";
+import { Platform } from "react-native";
+
+import { renderScene } from "./scene";
+
+// In a browser any other presentation takes a covered screen out of the layout. Its list would then
+// measure each row as empty, and draw them all.
+const presentation = Platform.select({ web: "transparentModal" as const });
 
 /** Screens draw their own headers, so the navigator lends only its background and transitions. */
 export function ScreenStack({ animation }: { animation?: "fade" }): ReactNode {
@@ -12,7 +19,10 @@ export function ScreenStack({ animation }: { animation?: "fade" }): ReactNode {
   );
   return (
     <ThemeProvider value={theme}>
-      <Stack screenOptions={{ headerShown: false, animation: still ? "none" : animation }} />
+      <Stack
+        screenLayout={renderScene}
+        screenOptions={{ headerShown: false, presentation, animation: still ? "none" : animation }}
+      />
     </ThemeProvider>
   );
 }

@@ -8,7 +8,7 @@ import { usePage } from "../../lib/edits/use-page";
 import { usePageId } from "../../lib/page-id";
 import { renderBesidePreview } from "./beside-preview";
 import { renderTabBar } from "./tab-bar";
-import { renderTabScene } from "./tab-scene";
+import { renderScene } from "../app-frame/scene";
 
 export function PageFrame(): ReactNode {
   const isWide = useIsWide();
@@ -17,7 +17,7 @@ export function PageFrame(): ReactNode {
     <AboveTabBar value={!isWide}>
       <Tabs
         layout={renderBesidePreview}
-        screenLayout={renderTabScene}
+        screenLayout={renderScene}
         tabBar={renderTabBar}
         screenOptions={{ headerShown: false, tabBarPosition: isWide ? "left" : "bottom" }}
       />

@@ -2,15 +2,15 @@ import { useIsFocused } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { Platform, View, type ViewStyle } from "react-native";
 
-// A browser would let the keyboard reach a tab that lies behind another. Unlike `display`, this
+// A browser would let the keyboard reach a screen that lies behind another. Unlike `display`, this
 // keeps its lists measured and scrolled.
 const BEHIND = Platform.select({ web: { visibility: "hidden" } as ViewStyle });
 
-function TabScene({ children }: { children: ReactNode }): ReactNode {
+function Scene({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
   return <View style={[{ flex: 1 }, !isFocused && BEHIND]}>{children}</View>;
 }
 
-export function renderTabScene({ children }: { children: ReactNode }): ReactElement {
-  return <TabScene>{children}</TabScene>;
+export function renderScene({ children }: { children: ReactNode }): ReactElement {
+  return <Scene>{children}</Scene>;
 }
