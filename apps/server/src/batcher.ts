@@ -1,5 +1,7 @@
 import { unavailable } from "./http/refusals";
 
+const MAX_WAITING = 10_000;
+
 interface Waiting<Item, Result> {
   item: Item;
   resolve: (result: Result) => void;
@@ -9,11 +11,10 @@ interface Waiting<Item, Result> {
 /**
  * Lets requests that arrive together share one statement. One batch runs at a time, and an item
  * joins the next, never the one in flight, so its result is never older than its request. `run`
- * gives a result for each item, in order. Past `maxWaiting`, items are refused with 503.
+ * gives a result for each item, in order. Past `MAX_WAITING`, items are refused with 503.
  */
 export function createBatcher<Item, Result>(
   run: (items: Item[]) => Promise<Result[]>,
-  maxWaiting = 10_000,
 ): (item: Item) => Promise<Result> {
   let waiting: Waiting<Item, Result>[] = [];
   let running = false;
@@ -34,7 +35,7 @@ export function createBatcher<Item, Result>(
 
   return (item) =>
     new Promise((resolve, reject) => {
-      if (waiting.length >= maxWaiting) throw unavailable();
+      if (waiting.length >= MAX_WAITING) throw unavailable();
       waiting.push({ item, resolve, reject });
       if (running) return;
       running = true;

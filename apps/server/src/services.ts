@@ -29,8 +29,8 @@ export function productionServices(settings: Settings): Services {
     ...assistServices(settings),
     ...mailServices(settings),
     ...planServices(settings),
-    ...sellingServices(settings),
+    ...sellingServices(),
     ...visitServices(settings),
-    ...webhookServices(settings),
+    ...webhookServices(),
   };
 }

@@ -5,9 +5,7 @@ import * as z from "zod";
 import { StartError } from "./start-error";
 
 /** The checked values of a subject's settings. */
-export type SettingsOf<Shape extends z.ZodRawShape> = [keyof Shape] extends [never]
-  ? unknown
-  : z.output<z.ZodObject<Shape>>;
+export type SettingsOf<Shape extends z.ZodRawShape> = z.output<z.ZodObject<Shape>>;
 
 export const privateKeySchema = z.string().transform((pem, check) => {
   try {

@@ -5,9 +5,7 @@ import { accountSettings } from "./accounts/services";
 import { assistSettings } from "./assist/services";
 import { mailSettings } from "./mail/services";
 import { planSettings } from "./plans/services";
-import { sellingSettings } from "./selling/services";
 import { visitSettings } from "./visits/services";
-import { webhookSettings } from "./webhooks/services";
 import type { SettingsOf } from "./settings-shape";
 import { StartError } from "./start-error";
 
@@ -39,9 +37,7 @@ const shape = {
   ...assistSettings,
   ...mailSettings,
   ...planSettings,
-  ...sellingSettings,
   ...visitSettings,
-  ...webhookSettings,
 };
 
 export type Settings = SettingsOf<typeof shape>;

@@ -1,13 +1,9 @@
 import { createWebhookSender, type WebhookSender } from "@fingerpost/providers/webhooks";
 
-import type { SettingsOf } from "../settings-shape";
-
-export const webhookSettings = {};
-
 export interface WebhookServices {
   sendWebhook: WebhookSender;
 }
 
-export function webhookServices(_settings?: SettingsOf<typeof webhookSettings>): WebhookServices {
+export function webhookServices(): WebhookServices {
   return { sendWebhook: createWebhookSender() };
 }
