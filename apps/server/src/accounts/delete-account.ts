@@ -1,12 +1,15 @@
 import { challenges, logins, users } from "@fingerpost/database/schema/accounts";
-import { pages } from "@fingerpost/database/schema/pages";
+import { paymentAccounts } from "@fingerpost/database/schema/selling";
 import { memberships } from "@fingerpost/database/schema/team";
 import { and, eq } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { queueJob } from "../jobs/job";
 import { queueMail } from "../mail/queue";
-import { deletePage } from "../pages/lifecycle";
+import { removePages } from "../pages/delete-pages";
+import { lockAccount } from "../pages/versions";
+import { cancelUpcomingBookings } from "../selling/cancel-bookings";
+import { closeOpenOrders } from "../selling/closing";
 import { revokeAppleGrant } from "./apple";
 import type { Caller } from "./authenticate";
 
@@ -19,10 +22,16 @@ const REVOKE_BY_HAND =
 /** Foreign keys take the account's other rows with it. */
 export async function deleteAccount(context: Context, { userId, email }: Caller): Promise<void> {
   const { db } = context;
-  const owned = await db.select({ id: pages.id }).from(pages).where(eq(pages.ownerId, userId));
-  for (const { id } of owned) await deletePage(context, id);
+  const owned = { ownerId: userId };
+  // Refunds need the payment keys, so they go first.
+  await db.transaction((transaction) => cancelUpcomingBookings(context, transaction, owned));
+  await closeOpenOrders(context, { sellerId: userId });
 
   await db.transaction(async (transaction) => {
+    await lockAccount(transaction, userId);
+    // Ahead of the pages, so that a booking paid a moment ago is promised no refund from us.
+    await transaction.delete(paymentAccounts).where(eq(paymentAccounts.userId, userId));
+    await removePages(context, transaction, owned);
     const appleLogins = await transaction
       .select({ sealedGrant: logins.refreshToken })
       .from(logins)

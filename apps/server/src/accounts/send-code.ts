@@ -44,6 +44,7 @@ function noticeInstead({ kind }: Intent, hasAccount: boolean): Message | undefin
 
 export const sendCode: Job<{ challengeId: string; sealedCode: string }> = {
   name: "send-code",
+  isUrgent: true,
   async run(context, { challengeId, sealedCode }) {
     const { db, services } = context;
     const [challenge] = await db

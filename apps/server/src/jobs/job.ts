@@ -8,6 +8,8 @@ export interface Job<Payload = void> {
   name: string;
   /** Counts the first try. Without it there are 25, over about three days. */
   maxAttempts?: number;
+  /** Someone is waiting for it, so it goes ahead of the others. */
+  isUrgent?: boolean;
   /** A crontab time, for a job that runs by itself. */
   schedule?: string;
   run(context: Context, payload: Payload): Promise<void>;
@@ -21,20 +23,31 @@ interface QueueOptions {
   queue?: string;
 }
 
-/** Given a transaction, the job exists only if that commits. */
-export async function queueJob<Payload>(
+type Queueable<Payload> = Pick<Job<Payload>, "name" | "maxAttempts"> & Partial<Job<Payload>>;
+
+/** One job for each payload, in one statement. Given a transaction, they exist only if that commits. */
+export async function queueJobs<Payload>(
   db: Queries,
-  job: Pick<Job<Payload>, "name" | "maxAttempts"> & Partial<Job<Payload>>,
-  payload: Payload,
+  job: Queueable<Payload>,
+  payloads: Payload[],
   { delaySeconds = 0, key, queue }: QueueOptions = {},
 ): Promise<void> {
+  if (payloads.length === 0) return;
   await db.execute(sql`
-    select from graphile_worker.add_job(
-      ${job.name},
-      ${JSON.stringify(payload ?? {})}::json,
-      queue_name => ${queue ?? null},
-      run_at => now() + make_interval(secs => ${delaySeconds}),
-      max_attempts => ${job.maxAttempts ?? null},
-      job_key => ${key ?? null}
-    )`);
+    select from graphile_worker.add_jobs(array(
+      select (
+        ${job.name}, payload, ${queue ?? null}, now() + make_interval(secs => ${delaySeconds}),
+        ${job.maxAttempts ?? null}, ${key ?? null}, ${job.isUrgent ? -1 : 0}, null
+      )::graphile_worker.job_spec
+      from json_array_elements(${JSON.stringify(payloads.map((payload) => payload ?? {}))}) payload
+    ))`);
+}
+
+export function queueJob<Payload>(
+  db: Queries,
+  job: Queueable<Payload>,
+  payload: Payload,
+  options?: QueueOptions,
+): Promise<void> {
+  return queueJobs(db, job, [payload], options);
 }

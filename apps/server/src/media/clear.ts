@@ -23,18 +23,22 @@ function usedBy(chosen: SQL): SQL {
 }
 
 /**
- * Removes the pictures of a page that is about to be deleted, but for those on another page that
- * its owner works on. A picture that the page only borrowed from another account stays.
+ * Removes the pictures of an account's pages that are about to be deleted, but for those on another
+ * page that it works on. A picture that was only borrowed from another account stays.
  */
-export async function releasePicturesOf(transaction: Queries, pageId: string): Promise<void> {
-  const owner = sql`(select owner_id from pages where id = ${pageId})`;
-  const otherPages = sql`pages.id <> ${pageId} and pages.id in (
-    select id from pages where owner_id = ${owner}
-    union select page_id from memberships where user_id = ${owner})`;
+export async function releasePicturesOf(
+  transaction: Queries,
+  ownerId: string,
+  going: SQL,
+): Promise<void> {
+  const otherPages = sql`not ${going} and pages.id in (
+    select id from pages where owner_id = ${ownerId}
+    union select page_id from memberships where user_id = ${ownerId})`;
   await transaction.execute(sql`
     delete from pictures
-    where owner_id = ${owner}
-      and (page_id = ${pageId} or id in (select id from (${usedBy(sql`pages.id = ${pageId}`)}) as here))
+    where owner_id = ${ownerId}
+      and (page_id in (select id from pages where ${going})
+        or id in (select id from (${usedBy(going)}) as here))
       and id not in (select id from (${usedBy(otherPages)}) as elsewhere)`);
 }
 

@@ -8,7 +8,7 @@ import { type Member, requireRight } from "../http/guard";
 import { requireFeature } from "../http/plan-limits";
 import { pageFor } from "./load";
 import { checklistOf } from "./rows";
-import { claimSlug, holdSlug } from "./slugs";
+import { claimSlug, holdSlugs } from "./slugs";
 import { lockPage, raiseVersion } from "./versions";
 
 export async function changePage(
@@ -31,7 +31,7 @@ export async function changePage(
     const save = (): Promise<void> => raiseVersion(transaction, { pageId: row.id }, values);
     if (after.slug === row.slug) return save();
     await claimSlug(transaction, after, now, save);
-    await holdSlug(transaction, row, now);
+    await holdSlugs(transaction, [row], now);
   });
   return pageFor(context, member);
 }

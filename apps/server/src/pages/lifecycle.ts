@@ -11,11 +11,9 @@ import { and, eq, ne } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Member } from "../http/guard";
 import { enforcePlan } from "../http/plan-limits";
-import { releasePicturesOf } from "../media/clear";
-import { closeOpenOrders } from "../selling/closing";
 import { pageFor } from "./load";
 import { pageRefusal } from "./room";
-import { claimSlug, holdSlug } from "./slugs";
+import { claimSlug } from "./slugs";
 import { lockPage, raiseVersion } from "./versions";
 
 export function createPage(context: Context, ownerId: string, fields: NewPage): Promise<Page> {
@@ -70,14 +68,4 @@ export async function unpublishPage(context: Context, member: Member): Promise<P
 export async function markShared(context: Context, member: Member): Promise<Page> {
   await raiseVersion(context.db, { pageId: member.pageId }, { wasShared: true });
   return pageFor(context, member);
-}
-
-/** Foreign keys take the page's other rows with it. */
-export async function deletePage(context: Context, pageId: string): Promise<void> {
-  await closeOpenOrders(context, { pageId });
-  await context.db.transaction(async (transaction) => {
-    await holdSlug(transaction, await lockPage(transaction, pageId), context.now());
-    await releasePicturesOf(transaction, pageId);
-    await transaction.delete(pages).where(eq(pages.id, pageId));
-  });
 }

@@ -1,7 +1,8 @@
 import type { Module } from "../module";
 import { addBlock, changeBlock } from "./blocks";
 import { changePage } from "./change-page";
-import { createPage, deletePage, markShared, publishPage, unpublishPage } from "./lifecycle";
+import { deletePage } from "./delete-pages";
+import { createPage, markShared, publishPage, unpublishPage } from "./lifecycle";
 import { listPages } from "./list";
 import { pageFor } from "./load";
 import { moveBlocks } from "./move-blocks";

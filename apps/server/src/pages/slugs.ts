@@ -32,13 +32,11 @@ export async function claimSlug(
   if (hold && hold.expiresAt > now && hold.ownerId !== ownerId) throw slugInUse();
 }
 
-export async function holdSlug(transaction: Queries, page: PageRow, now: Date): Promise<void> {
-  await transaction.insert(slugHolds).values({
-    slug: page.slug,
-    ownerId: page.ownerId,
-    pageId: page.id,
-    expiresAt: new Date(now.getTime() + SLUG_HOLD_DAYS * DAY_MS),
-  });
+export async function holdSlugs(transaction: Queries, rows: PageRow[], now: Date): Promise<void> {
+  const expiresAt = new Date(now.getTime() + SLUG_HOLD_DAYS * DAY_MS);
+  await transaction
+    .insert(slugHolds)
+    .values(rows.map(({ id, slug, ownerId }) => ({ slug, ownerId, pageId: id, expiresAt })));
 }
 
 export const clearSlugHolds: Job = {

@@ -11,17 +11,24 @@ export function isHeldAt(now: Date): SQL | undefined {
   return and(eq(bookings.status, "held"), gt(bookings.heldUntil, now));
 }
 
+function standsAt(now: Date): SQL | undefined {
+  return or(eq(bookings.status, "confirmed"), isHeldAt(now));
+}
+
+export function isUpcomingAt(now: Date): SQL | undefined {
+  return and(gt(bookings.slotStart, now), standsAt(now));
+}
+
 /** The times booked or held on a page, and when the next hold ends. */
 export async function takenRanges(
   context: Context,
   pageId: string,
 ): Promise<{ taken: TimeRange[]; changesAt: Date | null }> {
   const now = context.now();
-  const isTaken = or(eq(bookings.status, "confirmed"), isHeldAt(now));
   const rows = await context.db
     .select({ start: bookings.slotStart, end: bookings.slotEnd, heldUntil: bookings.heldUntil })
     .from(bookings)
-    .where(and(eq(bookings.pageId, pageId), gt(bookings.slotEnd, now), isTaken))
+    .where(and(eq(bookings.pageId, pageId), gt(bookings.slotEnd, now), standsAt(now)))
     .orderBy(bookings.heldUntil);
   return {
     taken: rows.map(({ start, end }) => ({ start: start.toISOString(), end: end.toISOString() })),
@@ -68,14 +75,11 @@ export async function confirmBooking(
   return claimSlot(transaction, { ...booking, status: "confirmed", heldUntil: null }, now);
 }
 
-/** Frees a booking's slot. Given a null `heldUntil`, no late payment brings the booking back. */
+/** Frees a booking's slot. A late payment can still bring a hold back. */
 export async function releaseBooking(
   transaction: Queries,
-  { id, pageId, heldUntil }: BookingRow,
+  { id, pageId }: BookingRow,
 ): Promise<void> {
   await raiseVersion(transaction, { pageId });
-  await transaction
-    .update(bookings)
-    .set({ status: "cancelled", heldUntil })
-    .where(eq(bookings.id, id));
+  await transaction.update(bookings).set({ status: "cancelled" }).where(eq(bookings.id, id));
 }

@@ -2,39 +2,35 @@ import { randomUUID } from "node:crypto";
 
 import { ApiError } from "@fingerpost/contract/errors";
 import type { NewBooking } from "@fingerpost/contract/routes/selling";
-import { type BookingRow, bookings } from "@fingerpost/database/schema/selling";
+import { blocks } from "@fingerpost/database/schema/pages";
+import { type BookingRow, bookings, orders } from "@fingerpost/database/schema/selling";
 import { bookingPrice } from "@fingerpost/rules/blocks/booking";
 import { formatBookedTime, freeSlots, HOLD_MINUTES, slotEndOf } from "@fingerpost/rules/slots";
 import { MINUTE_MS, timeZoneSchema } from "@fingerpost/rules/time";
-import { and, eq, gt, or, type SQL } from "drizzle-orm";
+import { and, eq } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { invalid, notFound } from "../http/refusals";
+import { invalid } from "../http/refusals";
+import { queueMail } from "../mail/queue";
 import { findLiveBlock } from "../pages/live-block";
 import { lockPage } from "../pages/versions";
-import { providerFailure } from "./accounts";
-import { claimSlot, isHeldAt, releaseBooking } from "./availability";
-import { cancelledMails, confirmedMails, refundByHandMails } from "./mails";
+import { claimSlot, isHeldAt, isUpcomingAt, releaseBooking } from "./availability";
+import { confirmedMails } from "./mails";
 import { notOffered, openOrder } from "./orders";
-import { loadSale, lockSale, newReceiptToken, queueMails, receiptUrlOf } from "./sale";
-import { markRefundDue, settleOrder } from "./settle";
+import { loadSale, newReceiptToken, receiptUrlOf } from "./sale";
 
 const MAX_UPCOMING_PER_EMAIL = 10;
-const TAKEN = `That time has just been taken. If you started paying for it, it is free again within ${HOLD_MINUTES} minutes.`;
+const TAKEN = "That time has just been taken. Choose another.";
 const TOO_MANY = `One e-mail address can have up to ${MAX_UPCOMING_PER_EMAIL} upcoming bookings here.`;
 
 type Booked = Pick<BookingRow, "id" | "status"> & { receiptUrl: string; payUrl?: string };
-
-function upcomingOn(pageId: string, now: Date): SQL | undefined {
-  const stands = or(eq(bookings.status, "confirmed"), isHeldAt(now));
-  return and(eq(bookings.pageId, pageId), gt(bookings.slotStart, now), stands);
-}
 
 function store(context: Context, booking: BookingRow): Promise<void> {
   return context.db.transaction(async (transaction) => {
     await lockPage(transaction, booking.pageId);
     const theirs = and(
-      upcomingOn(booking.pageId, context.now()),
+      eq(bookings.pageId, booking.pageId),
+      isUpcomingAt(context.now()),
       eq(bookings.email, booking.email),
     );
     if ((await transaction.$count(bookings, theirs)) >= MAX_UPCOMING_PER_EMAIL)
@@ -44,7 +40,7 @@ function store(context: Context, booking: BookingRow): Promise<void> {
     }
     if (booking.status !== "confirmed") return;
     const sale = await loadSale(context, booking.receiptToken, transaction);
-    if (sale) await queueMails(transaction, confirmedMails(sale));
+    if (sale) await queueMail(transaction, confirmedMails(sale));
   });
 }
 
@@ -100,35 +96,29 @@ export async function createBooking(context: Context, wanted: NewBooking): Promi
   }
 }
 
-export async function cancelBooking(context: Context, pageId: string, id: string): Promise<void> {
-  const { db } = context;
-  const [found] = await db
-    .select()
+/** The pay page of the hold that this very request made before, while that hold lasts. */
+async function heldPayUrl(context: Context, wanted: NewBooking): Promise<string | undefined> {
+  const [held] = await context.db
+    .select({ payUrl: orders.payUrl })
     .from(bookings)
-    .where(and(eq(bookings.pageId, pageId), eq(bookings.id, id)));
-  if (!found) throw notFound("Booking");
-  if (found.slotEnd <= context.now()) {
-    throw new ApiError(409, "booking_over", "This booking is over, so it can't be cancelled");
-  }
-
-  const order = await db.transaction(async (transaction) => {
-    const sale = await lockSale(context, transaction, found);
-    await releaseBooking(transaction, { ...found, heldUntil: null });
-    if (sale?.booking?.status === "confirmed") {
-      const lacksKeys = sale.order && !sale.page?.paymentsActive;
-      if (sale.order && !lacksKeys) await markRefundDue(transaction, sale.order.id, context.now());
-      await queueMails(transaction, lacksKeys ? refundByHandMails(sale) : cancelledMails(sale));
-    }
-    return sale?.order;
-  });
-  // What the provider can't do now is left to the sweep.
-  if (order) await settleOrder(context, order, { cancel: true }).catch(providerFailure);
+    .innerJoin(blocks, eq(blocks.pageId, bookings.pageId))
+    .innerJoin(orders, and(eq(orders.bookingId, bookings.id), eq(orders.blockId, blocks.id)))
+    .where(
+      and(
+        eq(blocks.id, wanted.blockId),
+        eq(bookings.slotStart, new Date(wanted.slotStart)),
+        eq(bookings.name, wanted.name),
+        eq(bookings.email, wanted.email),
+        isHeldAt(context.now()),
+      ),
+    );
+  return held?.payUrl;
 }
 
-export async function cancelUpcomingBookings(context: Context, pageId: string): Promise<void> {
-  const upcoming = await context.db
-    .select()
-    .from(bookings)
-    .where(upcomingOn(pageId, context.now()));
-  for (const { id } of upcoming) await cancelBooking(context, pageId, id);
+/** Gives where the visitor goes next. One who comes back from the pay page keeps their own hold. */
+export async function bookFromPage(context: Context, wanted: NewBooking): Promise<string> {
+  const resumed = await heldPayUrl(context, wanted);
+  if (resumed) return resumed;
+  const { payUrl, receiptUrl } = await createBooking(context, wanted);
+  return payUrl ?? receiptUrl;
 }

@@ -3,7 +3,8 @@ import type { Module } from "../module";
 import { limitPublicWrites } from "../visits/rate-limits";
 import { visitorOf } from "../visits/visitor";
 import { takenRanges } from "./availability";
-import { cancelBooking, createBooking } from "./bookings";
+import { bookFromPage, createBooking } from "./bookings";
+import { cancelBooking } from "./cancel-bookings";
 import { connectPayments, disconnectPayments, paymentSetup } from "./connect";
 import { listBookings, listOrders } from "./lists";
 import { createOrder } from "./orders";
@@ -42,10 +43,9 @@ export const sellingModule: Module = {
       "createBooking",
       async ({ body, request, reply }) => {
         limitPublicWrites(context, visitorOf(context, request, body.blockId));
-        const booked = await createBooking(context, body);
         return isFormPost(request)
-          ? reply.redirect(booked.payUrl ?? booked.receiptUrl, 303)
-          : booked;
+          ? reply.redirect(await bookFromPage(context, body), 303)
+          : createBooking(context, body);
       },
       fromThePage,
     );

@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 
+import { isAnyOf } from "@fingerpost/database/conditions";
 import type { Queries } from "@fingerpost/database/connection";
 import { users } from "@fingerpost/database/schema/accounts";
 import { pages } from "@fingerpost/database/schema/pages";
@@ -9,12 +10,10 @@ import {
   type OrderRow,
   orders,
 } from "@fingerpost/database/schema/selling";
-import type { Mail } from "@fingerpost/providers/mail/mailer";
-import { eq } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { queueMail } from "../mail/queue";
 import { findPages, type StoredPage } from "../pages/load";
+import { lockPages } from "../pages/versions";
 
 const TOKEN_BYTES = 24;
 
@@ -39,47 +38,60 @@ export function receiptUrlOf({ settings }: Context, token: string): string {
   return `${settings.PUBLIC_URL}/receipts/${token}`;
 }
 
+/** In four queries, however many there are. Unknown tokens are left out. */
+async function loadSales(context: Context, tokens: string[], db: Queries): Promise<Sale[]> {
+  const orderRows = await db.select().from(orders).where(isAnyOf(orders.receiptToken, tokens));
+  const bookingRows = await db
+    .select()
+    .from(bookings)
+    .where(isAnyOf(bookings.receiptToken, tokens));
+  const pageIds = [...orderRows, ...bookingRows].map(({ pageId }) => pageId);
+  const sellerIds = orderRows.map(({ sellerId }) => sellerId);
+  const theirPages = await findPages(context, isAnyOf(pages.id, pageIds), db);
+  const sellers = await db.select().from(users).where(isAnyOf(users.id, sellerIds));
+  const orderOf = new Map(orderRows.map((row) => [row.receiptToken, row]));
+  const bookingOf = new Map(bookingRows.map((row) => [row.receiptToken, row]));
+
+  return tokens.flatMap((token) => {
+    const [order, booking] = [orderOf.get(token), bookingOf.get(token)];
+    const sold =
+      order ?? (booking && { ...booking, name: booking.title, buyerEmail: booking.email });
+    if (!sold) return [];
+    const page = theirPages.find(({ id }) => id === sold.pageId);
+    return {
+      order,
+      booking,
+      name: sold.name,
+      pageTitle: order?.pageTitle ?? page?.title ?? "",
+      buyerEmail: sold.buyerEmail,
+      receiptUrl: receiptUrlOf(context, token),
+      page,
+      sellerEmail: page?.ownerEmail ?? sellers.find(({ id }) => id === order?.sellerId)?.email,
+    };
+  });
+}
+
 export async function loadSale(
   context: Context,
   token: string,
   db: Queries = context.db,
-): Promise<Sale | null> {
-  const [order] = await db.select().from(orders).where(eq(orders.receiptToken, token));
-  const [booking] = await db.select().from(bookings).where(eq(bookings.receiptToken, token));
-  const sold = order ?? (booking && { ...booking, name: booking.title, buyerEmail: booking.email });
-  if (!sold) return null;
-
-  const [page] = sold.pageId ? await findPages(context, eq(pages.id, sold.pageId), db) : [];
-  const sellerId = order?.sellerId ?? page?.ownerId;
-  const [seller] = sellerId ? await db.select().from(users).where(eq(users.id, sellerId)) : [];
-  return {
-    order,
-    booking,
-    name: sold.name,
-    pageTitle: order?.pageTitle ?? page?.title ?? "",
-    buyerEmail: sold.buyerEmail,
-    receiptUrl: receiptUrlOf(context, token),
-    page,
-    sellerEmail: seller?.email,
-  };
+): Promise<Sale | undefined> {
+  return (await loadSales(context, [token], db))[0];
 }
 
-/** Makes writers to a sale take turns. The page is locked first, as it is everywhere. */
-export async function lockSale(
+/** Makes writers to these sales take turns. Their pages are locked first, as they are everywhere. */
+export async function lockSales(
   context: Context,
   transaction: Queries,
-  { pageId, receiptToken }: Pick<OrderRow, "pageId" | "receiptToken">,
-): Promise<Sale | null> {
-  if (pageId)
-    await transaction.select().from(pages).where(eq(pages.id, pageId)).for("no key update");
+  sold: Pick<OrderRow, "pageId" | "receiptToken">[],
+): Promise<Sale[]> {
+  const pageIds = sold.map(({ pageId }) => pageId);
+  const tokens = sold.map(({ receiptToken }) => receiptToken);
+  await lockPages(transaction, isAnyOf(pages.id, pageIds));
   await transaction
-    .select()
+    .select({ id: orders.id })
     .from(orders)
-    .where(eq(orders.receiptToken, receiptToken))
+    .where(isAnyOf(orders.receiptToken, tokens))
     .for("update");
-  return loadSale(context, receiptToken, transaction);
-}
-
-export async function queueMails(transaction: Queries, mails: Mail[]): Promise<void> {
-  for (const mail of mails) await queueMail(transaction, mail);
+  return loadSales(context, tokens, transaction);
 }

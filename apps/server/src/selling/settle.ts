@@ -1,3 +1,4 @@
+import { isAnyOf } from "@fingerpost/database/conditions";
 import type { Queries } from "@fingerpost/database/connection";
 import { type OrderRow, orders, type PaymentAccountRow } from "@fingerpost/database/schema/selling";
 import type { LinkState } from "@fingerpost/providers/payments/provider";
@@ -5,30 +6,34 @@ import { isLaterStatus } from "@fingerpost/rules/selling";
 import { eq } from "drizzle-orm";
 
 import type { Context } from "../context";
+import { queueMail } from "../mail/queue";
 import { findPaymentAccount, withKeys } from "./accounts";
 import { confirmBooking, releaseBooking } from "./availability";
 import { cancelledMails, confirmedMails, tooLateMails } from "./mails";
-import { lockSale, queueMails, type Sale } from "./sale";
+import { lockSales, type Sale } from "./sale";
 
-/** The sweep sends the refund, if nothing else has by then. */
-export async function markRefundDue(
+/** How many orders one task settles at a time, to stay within the provider's rate limit. */
+export const CALLS_AT_ONCE = 5;
+
+/** The sweep sends the refunds, if nothing else has by then. */
+export async function markRefundsDue(
   transaction: Queries,
-  orderId: string,
+  orderIds: string[],
   now: Date,
 ): Promise<void> {
   await transaction
     .update(orders)
     .set({ refundDue: true, nextCheckAt: now })
-    .where(eq(orders.id, orderId));
+    .where(isAnyOf(orders.id, orderIds));
 }
 
 async function fulfil(transaction: Queries, sale: Sale, order: OrderRow, now: Date): Promise<void> {
   const canBeHad =
     order.blockType !== "booking" ||
     (sale.booking && (await confirmBooking(transaction, sale.booking, now)));
-  if (canBeHad) return queueMails(transaction, confirmedMails(sale));
-  await markRefundDue(transaction, order.id, now);
-  await queueMails(transaction, tooLateMails(sale));
+  if (canBeHad) return queueMail(transaction, confirmedMails(sale));
+  await markRefundsDue(transaction, [order.id], now);
+  await queueMail(transaction, tooLateMails(sale));
 }
 
 /** An order that failed or was refunded gives up a slot that is still to come. */
@@ -36,7 +41,7 @@ async function withdraw(transaction: Queries, sale: Sale, now: Date): Promise<vo
   const { booking } = sale;
   if (!booking || booking.status === "cancelled" || booking.slotStart <= now) return;
   await releaseBooking(transaction, booking);
-  if (booking.status === "confirmed") await queueMails(transaction, cancelledMails(sale));
+  if (booking.status === "confirmed") await queueMail(transaction, cancelledMails(sale));
 }
 
 async function record(context: Context, order: OrderRow, state: LinkState): Promise<void> {
@@ -50,7 +55,7 @@ async function record(context: Context, order: OrderRow, state: LinkState): Prom
     return context.log.warn({ orderId: order.id }, "An order's payment is for another amount");
   }
   await context.db.transaction(async (transaction) => {
-    const sale = await lockSale(context, transaction, order);
+    const [sale] = await lockSales(context, transaction, [order]);
     if (!sale?.order || !isLaterStatus(status, sale.order.status)) return;
     await transaction
       .update(orders)

@@ -13,10 +13,9 @@ import type { Job } from "../jobs/job";
 import { checkAccount, providerFailure } from "./accounts";
 import { isHeldAt } from "./availability";
 import { LINK_LIFE_MS } from "./orders";
-import { settleOrder } from "./settle";
+import { CALLS_AT_ONCE, settleOrder } from "./settle";
 
 const ORDERS_PER_SWEEP = 500;
-const CALLS_AT_ONCE = 5;
 const UNPAID_WATCH_MS = 7 * DAY_MS;
 const PAID_WATCH_MS = 30 * DAY_MS;
 
@@ -37,13 +36,16 @@ async function checkOrder(context: Context, order: OrderRow, isHeld: boolean): P
   try {
     await settleOrder(context, order, { cancel }).catch(providerFailure);
   } finally {
-    await context.db.update(orders).set({ nextCheckAt }).where(eq(orders.id, order.id));
+    // A refund that fell due meanwhile has set its own time.
+    const isAsRead = and(eq(orders.id, order.id), eq(orders.refundDue, order.refundDue));
+    await context.db.update(orders).set({ nextCheckAt }).where(isAsRead);
   }
 }
 
 /** Does whatever a lost webhook, a closed tab or an outage left undone. */
 export const sweepOrders: Job = {
   name: "sweep-orders",
+  maxAttempts: 1,
   schedule: "* * * * *",
   async run(context) {
     const { db } = context;
