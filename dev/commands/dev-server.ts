@@ -7,7 +7,7 @@ import { requireFreePort } from "../ports";
 import { seedOnce } from "../seed";
 import { SAMPLE_SLUG, TEST_LOGINS } from "../seed/logins";
 import { startDevServer } from "../server/start";
-import { readPort, readReach } from "./options";
+import { readEnvironment, readPort, readReach } from "./options";
 
 /** Set by `npm run dev`, which runs the app beside this server. */
 const appUrl = process.env.APP_URL;
@@ -45,7 +45,7 @@ async function serve(): Promise<void> {
     port,
     environment: {
       PUBLIC_URL: `http://${hostname}:${port}`,
-      ...Object.fromEntries(Object.entries(process.env).filter(([, value]) => value)),
+      ...readEnvironment(),
       HOST: lan ? "0.0.0.0" : "localhost",
     },
     routes: forwardToApp,

@@ -7,8 +7,9 @@ import path from "node:path";
 import { exitOnStartError, stopOnSignal } from "@fingerpost/server/process";
 
 import { requireFreePort } from "../ports";
-import { DEV_DATABASE_URL, ensureDatabase } from "../server/database";
-import { readPort, readReach } from "./options";
+import { ensureDatabase } from "../server/database";
+import { devSettings } from "../server/start";
+import { readEnvironment, readPort, readReach } from "./options";
 
 /** Expo's CLI then needs no account, network or answer to a prompt. */
 const QUIET_EXPO = {
@@ -31,7 +32,8 @@ async function develop(): Promise<void> {
   const { lan, hostname } = readReach();
   await requireFreePort(port, "PORT");
   await requireFreePort(appPort, "APP_PORT");
-  await ensureDatabase(DEV_DATABASE_URL);
+  // Checked here too, since the watcher outlives a server that refuses to start.
+  await ensureDatabase(devSettings({ port, environment: readEnvironment() }).DATABASE_URL);
 
   const watch = ["watch", "--clear-screen=false", "commands/dev-server.ts"];
   const children = [

@@ -23,3 +23,8 @@ export function readReach(): { lan: boolean; hostname: string } {
   if (!hostname) throw new StartError("--lan needs a network, and this computer is on none.");
   return { lan, hostname };
 }
+
+/** An empty variable leaves its development default in place. */
+export function readEnvironment(): NodeJS.ProcessEnv {
+  return Object.fromEntries(Object.entries(process.env).filter(([, value]) => value));
+}

@@ -2,7 +2,7 @@ import cors from "@fastify/cors";
 import { SERVER_TIME_HEADER } from "@fingerpost/contract/http";
 import { createServer, type Server } from "@fingerpost/server/server";
 import type { Services } from "@fingerpost/server/services";
-import { readSettings } from "@fingerpost/server/settings";
+import { readSettings, type Settings } from "@fingerpost/server/settings";
 
 import { DEV_DATABASE_URL, ensureDatabase } from "./database";
 import { type StandIns, standInServices, startStandIns } from "./services";
@@ -26,21 +26,25 @@ export interface DevServer extends Omit<Server, "start"> {
   standIns: StandIns;
 }
 
-/** The real server with stand-ins handed in, on a database that is made when missing. */
-export async function startDevServer(options: DevOptions): Promise<DevServer> {
-  const url = `http://localhost:${options.port}`;
-  const settings = readSettings({
+export function devSettings({ port, environment }: DevOptions): Settings {
+  return readSettings({
     DATABASE_URL: DEV_DATABASE_URL,
-    PUBLIC_URL: url,
+    PUBLIC_URL: `http://localhost:${port}`,
     HOST: "localhost",
-    PORT: String(options.port),
+    PORT: String(port),
     APP_SECRET: "a-secret-for-development-and-tests-only",
     TRUST_PROXY: "loopback",
     SMTP_URL: "smtp://127.0.0.1",
     MAIL_FROM: "Fingerpost <hello@fingerpost.example>",
     LOG_LEVEL: "warn",
-    ...options.environment,
+    ...environment,
   });
+}
+
+/** The real server with stand-ins handed in, on a database that is made when missing. */
+export async function startDevServer(options: DevOptions): Promise<DevServer> {
+  const url = `http://localhost:${options.port}`;
+  const settings = devSettings(options);
   await ensureDatabase(settings.DATABASE_URL);
 
   const clock = options.services?.clock ?? ((): Date => new Date());
