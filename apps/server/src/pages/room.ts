@@ -1,13 +1,11 @@
+import { blockRefusal } from "@fingerpost/contract/plan-refusals";
 import type { Queries } from "@fingerpost/database/connection";
 import { blocks, pages } from "@fingerpost/database/schema/pages";
 import { type BlockType, TYPES_FOR_SALE } from "@fingerpost/rules/block-types";
-import { MAX_BLOCKS_PER_PAGE } from "@fingerpost/rules/limits";
-import { allowanceRefusal, PAGE_FULL, planAt } from "@fingerpost/rules/plans";
+import { allowanceRefusal, planAt } from "@fingerpost/rules/plans";
 import { and, count, eq, inArray, type SQL, sql } from "drizzle-orm";
 
 import type { Member } from "../http/guard";
-import { enforcePlan } from "../http/plan-limits";
-import { invalid } from "../http/refusals";
 import { onPage } from "./load";
 import { lockAccount } from "./versions";
 
@@ -37,9 +35,6 @@ export async function requireRoomForBlock(
     .select({ all: count(), forSale: count(sql`nullif(${isForSale}, false)`) })
     .from(blocks)
     .where(onPage(member.pageId));
-  if (used.all >= MAX_BLOCKS_PER_PAGE) throw invalid("blocks", PAGE_FULL);
-  enforcePlan(allowanceRefusal(member.plan, "blocks", used.all), member);
-  if (TYPES_FOR_SALE.includes(type)) {
-    enforcePlan(allowanceRefusal(member.plan, "itemsForSale", used.forSale), member);
-  }
+  const refusal = blockRefusal(member, used, type);
+  if (refusal) throw refusal;
 }

@@ -1,8 +1,9 @@
-import { ApiError } from "@fingerpost/contract/errors";
+import type { ApiError } from "@fingerpost/contract/errors";
+import { blockRefusal } from "@fingerpost/contract/plan-refusals";
 import { BLOCKS, type BlockType } from "@fingerpost/rules/block-types";
 import { MAX_BLOCKS_PER_PAGE } from "@fingerpost/rules/limits";
 import type { Page } from "@fingerpost/rules/page";
-import { allowanceRefusal, askOwner, PAGE_FULL, planAt, PLANS } from "@fingerpost/rules/plans";
+import { allowanceRefusal, PAGE_FULL, planAt, PLANS } from "@fingerpost/rules/plans";
 
 import { serverNow } from "../../lib/server-clock";
 
@@ -17,14 +18,7 @@ export function roomOn(page: Page): { blocks: number; limit: string } {
 
 /** What the server would answer to one more block, known before anything is typed or queued. */
 export function refusalToAdd(page: Page, userId: string, type?: BlockType): ApiError | null {
-  if (page.blocks.length >= MAX_BLOCKS_PER_PAGE) return new ApiError(400, "invalid", PAGE_FULL);
-  const plan = planAt(page, serverNow());
+  const asker = { ...page, userId, plan: planAt(page, serverNow()) };
   const forSale = page.blocks.filter((block) => BLOCKS[block.type].forSale).length;
-  const reason =
-    allowanceRefusal(plan, "blocks", page.blocks.length) ??
-    (type && BLOCKS[type].forSale ? allowanceRefusal(plan, "itemsForSale", forSale) : null);
-  if (reason === null) return null;
-  return page.ownerId === userId
-    ? new ApiError(402, "plan_limit", reason)
-    : new ApiError(402, "owner_plan_limit", askOwner(reason, page.ownerEmail));
+  return blockRefusal(asker, { all: page.blocks.length, forSale }, type);
 }
