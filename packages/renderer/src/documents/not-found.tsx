@@ -10,7 +10,12 @@ export function notFoundPage(): RenderedDocument {
     title: "This sign points nowhere",
     emblem: <Mark />,
     children: (
-      <p>There is no page at this address. Check its spelling, or ask for the link again.</p>
+      <>
+        <p>There is no page at this address. Check its spelling, or ask for the link again.</p>
+        <a class="button quiet" href="/app">
+          Make a page of your own
+        </a>
+      </>
     ),
   });
 }
