@@ -11,11 +11,11 @@ export function breaksConstraint(error: unknown, constraint: string): boolean {
   return cause instanceof pg.DatabaseError && cause.constraint === constraint;
 }
 
-/** Whether PostgreSQL is down, restarting or out of connections, not refusing the statement. */
-export function isDatabaseAway(error: unknown): boolean {
+/** Whether trying again may work: PostgreSQL is down or out of connections, or it broke a deadlock. */
+export function isDatabaseBusy(error: unknown): boolean {
   const { code = "", message } = driverError(error) as NodeJS.ErrnoException;
   return (
-    /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
+    /^(08|40P01|53|57P|ECONN|EPIPE|ETIMEDOUT)/.test(code) ||
     /^(Connection terminated|timeout exceeded|Client has encountered)/.test(message)
   );
 }

@@ -1,5 +1,5 @@
 import { ApiError } from "@fingerpost/contract/errors";
-import { driverError, isDatabaseAway } from "@fingerpost/database/errors";
+import { driverError, isDatabaseBusy } from "@fingerpost/database/errors";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import * as z from "zod";
 
@@ -32,7 +32,7 @@ export function refusalFor(error: unknown, request: FastifyRequest): ApiError {
   }
   if (statusCode < 500) return new ApiError(statusCode, "invalid", message);
   request.log.error({ err: driverError(error), route: request.routeOptions.url }, "Request failed");
-  if (isDatabaseAway(error)) return unavailable();
+  if (isDatabaseBusy(error)) return unavailable();
   return new ApiError(500, "server_fault", "Something went wrong on our side. Try again.");
 }
 
