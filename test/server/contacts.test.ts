@@ -2,7 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { formVersions, submissions } from "@fingerpost/database/schema/contacts";
 import { memberships } from "@fingerpost/database/schema/team";
-import { eq } from "drizzle-orm";
+import { MINUTE_MS } from "@fingerpost/rules/time";
+import { clearResendKeys } from "@fingerpost/server/contacts/resends";
+import { eq, isNotNull } from "drizzle-orm";
 import { describe, expect, test } from "vitest";
 
 import { checkedApi } from "../support/checked-api";
@@ -231,4 +233,27 @@ describe("the export", () => {
     const names = (await csv()).slice(1).map((row) => row[2]);
     expect([names.length, new Set(names).size]).toEqual([count, count]);
   });
+});
+
+test("with scripts off, a resent post is one contact, and a second on purpose is another", async () => {
+  const { page } = await setUp();
+  const post = (redirect: "manual" | "follow", agent = "Phone") =>
+    fetch(`${server.url}/submissions`, {
+      method: "POST",
+      headers: { "user-agent": agent },
+      body: new URLSearchParams({ pageId: page.id, blockId: page.blockId, "values.email": email }),
+      redirect,
+    });
+
+  await Promise.all([post("manual"), post("manual")]);
+  expect(await (await post("follow")).text()).toContain("response sent");
+  expect(await page.contacts()).toHaveLength(1);
+
+  await post("manual");
+  await post("manual", "Someone else's phone");
+  expect(await page.contacts()).toHaveLength(3);
+
+  server.clock.advance(30 * MINUTE_MS);
+  await clearResendKeys.run(server.context);
+  expect(await db.$count(submissions, isNotNull(submissions.resendKey))).toBe(0);
 });

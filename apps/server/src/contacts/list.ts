@@ -15,7 +15,7 @@ export interface ContactFilter {
 const blockTitle = sql<string>`${blocks.config} ->> 'title'`;
 
 export const NEWEST_FIRST = sql`${submissions.createdAt} desc, ${submissions.id} desc`;
-export const IN_PAGE_ORDER = [sql`${blocks.place} collate "C"`, blocks.id];
+export const IN_PAGE_ORDER = [blocks.place, blocks.id];
 
 /** The condition for a filter's contacts that come after `last` in the list. */
 export function following({ pageId, blockId }: ContactFilter, last?: Position): SQL | undefined {
@@ -37,7 +37,7 @@ export async function findContacts(
   condition: SQL | undefined,
   limit: number,
 ): Promise<Contact[]> {
-  const { formVersionId, ...columns } = getTableColumns(submissions);
+  const { formVersionId, resendKey: _resendKey, ...columns } = getTableColumns(submissions);
   const rows = await db
     .select({ ...columns, blockTitle, questions: formVersions.questions })
     .from(submissions)

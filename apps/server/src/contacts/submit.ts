@@ -37,7 +37,11 @@ async function recordVersion(db: Queries, blockId: string, fields: FormField[]):
 }
 
 /** Gives the submission's id. A program that filled in the honeypot gets one too, and is dropped. */
-export async function submitForm(context: Context, submission: Submission): Promise<string> {
+export async function submitForm(
+  context: Context,
+  submission: Submission,
+  resendKey?: string,
+): Promise<string> {
   const { id = randomUUID(), pageId, blockId } = submission;
   if (submission.remark) return id;
 
@@ -52,7 +56,16 @@ export async function submitForm(context: Context, submission: Submission): Prom
     const formVersionId = await recordVersion(transaction, blockId, fields);
     const [added] = await transaction
       .insert(submissions)
-      .values({ id, pageId, blockId, formVersionId, values, email, createdAt: context.now() })
+      .values({
+        id,
+        pageId,
+        blockId,
+        formVersionId,
+        values,
+        email,
+        resendKey,
+        createdAt: context.now(),
+      })
       .onConflictDoNothing()
       .returning({ contactId: submissions.id, pageId: submissions.pageId });
     if (added && hasFeature(live.page.plan, "webhooks")) await queueDelivery(transaction, added);

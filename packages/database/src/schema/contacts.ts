@@ -1,6 +1,7 @@
 import type { Question } from "@fingerpost/rules/blocks/form";
 import { type Contact, WEBHOOK_STATUSES } from "@fingerpost/rules/contacts";
-import { boolean, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { isNotNull } from "drizzle-orm";
+import { boolean, index, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "../columns";
 import { blocks, pages } from "./pages";
@@ -36,11 +37,14 @@ export const submissions = pgTable(
     createdAt: instant().notNull(),
     webhookStatus: text({ enum: WEBHOOK_STATUSES }).notNull().default("none"),
     webhookPending: boolean().notNull().default(false),
+    /** Set while a post that has no id may still be resent. */
+    resendKey: text(),
   },
   (table) => [
     index().on(table.pageId, table.createdAt, table.id),
     index().on(table.blockId, table.createdAt, table.id),
     index().on(table.formVersionId),
+    uniqueIndex().on(table.resendKey).where(isNotNull(table.resendKey)),
   ],
 );
 

@@ -4,7 +4,7 @@ import { PAGE_STATUSES } from "@fingerpost/rules/page";
 import type { Stamps } from "@fingerpost/rules/stamps";
 import { boolean, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
-import { instant } from "../columns";
+import { bytewiseText, instant } from "../columns";
 import { users } from "./accounts";
 
 export const pages = pgTable(
@@ -47,8 +47,8 @@ export const blocks = pgTable(
       .references(() => pages.id, { onDelete: "cascade" }),
     type: text().$type<BlockType>().notNull(),
     config: jsonb().$type<BlockContent["config"]>().notNull(),
-    /** A fractional key. In SQL, compare it with `COLLATE "C"`. */
-    place: text().notNull(),
+    /** A fractional key. */
+    place: bytewiseText().notNull(),
     hidden: boolean().notNull(),
     deleted: boolean().notNull(),
     showFrom: instant(),
