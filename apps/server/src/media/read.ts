@@ -1,11 +1,29 @@
-import { pictureFiles } from "@fingerpost/database/schema/media";
+import { pictureFiles, pictures } from "@fingerpost/database/schema/media";
 import { pictureId, pictureSize, type PictureWidth } from "@fingerpost/rules/media";
 import { and, eq, sql } from "drizzle-orm";
+import { LRUCache } from "lru-cache";
 
+import { createBatcher } from "../batcher";
 import { type Context, perServer } from "../context";
 
-const fileQuery = perServer(({ db }) =>
-  db
+const MAX_CACHE_BYTES = 32 * 1024 * 1024;
+
+/** Asked on every request, so that no process goes on serving a picture that was deleted. */
+const storedBytesOf = perServer(({ db }) => {
+  const query = db
+    .select({ id: pictures.id, storedBytes: pictures.storedBytes })
+    .from(pictures)
+    .where(sql`${pictures.id} = any(${sql.placeholder("ids")})`)
+    .prepare("stored_pictures");
+  return createBatcher(async (ids: string[]) => {
+    const rows = await query.execute({ ids: [...new Set(ids)] });
+    const byId = new Map(rows.map(({ id, storedBytes }) => [id, storedBytes]));
+    return ids.map((id) => byId.get(id));
+  });
+});
+
+const filesOf = perServer(({ db }) => {
+  const query = db
     .select({ content: pictureFiles.content })
     .from(pictureFiles)
     .where(
@@ -14,20 +32,26 @@ const fileQuery = perServer(({ db }) =>
         eq(pictureFiles.width, sql.placeholder("width")),
       ),
     )
-    .prepare("picture_file"),
-);
+    .prepare("picture_file");
+  return new LRUCache<string, Buffer, { id: string; width: number }>({
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: (content) => content.length,
+    // A file that is pushed out while it is being read still reaches those who wait for it.
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context: file }) => (await query.execute(file))[0]?.content,
+  });
+});
 
 /** The picture at an address as WebP, at that width or at its own if that is less. */
 export async function readPicture(
   context: Context,
   url: string,
-  width: PictureWidth,
-): Promise<Buffer | null> {
+  wanted: PictureWidth,
+): Promise<Buffer | undefined> {
   const id = pictureId(url);
-  if (!id) return null;
-  const [file] = await fileQuery(context).execute({
-    id,
-    width: Math.min(width, pictureSize(url).width),
-  });
-  return file?.content ?? null;
+  const storedBytes = id && (await storedBytesOf(context)(id));
+  if (!storedBytes) return undefined;
+  const width = Math.min(wanted, pictureSize(url).width);
+  // Devices choose ids, so a deleted picture's can come back with other content.
+  return filesOf(context).fetch(`${id} ${storedBytes} ${width}`, { context: { id, width } });
 }
