@@ -65,6 +65,25 @@ describe("a view", () => {
     expect((await api.listPages()).pages[0].viewsToday).toBe(views.at(-1));
   });
 
+  it("stays in the range when the page moves to a zone that is still on yesterday", async () => {
+    const { api, params, ids, visitor, stats } = await open({ timeZone: "Asia/Kolkata" });
+    server.clock.set("2026-03-08T12:00:00Z");
+    await visitor()("view");
+    server.clock.set("2026-03-08T20:00:00Z");
+    await api.moveBlocks({ params, body: { order: [ids[2], ids[0], ids[1]] } });
+    const lingering = visitor();
+    await lingering("view");
+
+    await api.changePage({ params, body: { timeZone: "America/New_York" } });
+    await lingering("tap", { blockId: ids[2] });
+
+    const { days, allTime, blocks } = await stats();
+    expect(days.at(-1)).toEqual({ date: "2026-03-08", ...allTime, views: 2 });
+    expect(blocks[0]).toMatchObject({ taps: 1, seenRate: 50 });
+    const { moves } = await api.getBlockStats({ params: { ...params, blockId: ids[2] } });
+    expect(moves).toMatchObject([{ date: "2026-03-08", after: { views: 1, tapped: 1 } }]);
+  });
+
   it("is not a fetch of the page or a bot's beacon, and only a real one ticks the checklist", async () => {
     const { api, page, params, visitor, stats } = await open();
     const isTicked = async () => (await api.getPage({ params })).checklist.firstVisit;

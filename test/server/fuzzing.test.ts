@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
 
 import { routes } from "@fingerpost/contract/table";
+import { uploadFile } from "@fingerpost/dev/seed/pictures";
 import { MAX_BODY_BYTES } from "@fingerpost/rules/limits";
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { arbitraryInput } from "../support/arbitrary-input";
 import { everyBlock, SOME_PICTURE } from "../support/every-block";
+import { plainPicture } from "../support/pictures";
 import { makePage } from "../support/server";
 import { sharedServer } from "../support/shared-server";
 import { newVisitorHeaders } from "../support/visitors";
@@ -17,7 +19,8 @@ const server = await sharedServer();
 async function setUp() {
   const { api, token, email, password } = await server.signUp({ plan: "premium" });
   await api.connectPayments({ body: { keyId: "rzp_test_fuzzing", keySecret: "secret" } });
-  const page = await makePage(api, { blocks: everyBlock(), published: true });
+  const picture = await uploadFile(api, await plainPicture(8, 8).png().toBuffer());
+  const page = await makePage(api, { blocks: everyBlock(picture.url), published: true });
   const blockIds = page.blocks.map(({ id }) => id);
   const { slots } = page.blocks.find(({ type }) => type === "booking").config;
   const known = {
@@ -42,7 +45,9 @@ async function setUp() {
     amountMinor: [19_900],
     range: [7, 90],
     ...Object.fromEntries(["place", "places"].map((name) => [name, ["a1V", "Zz"]])),
-    ...Object.fromEntries(["imageUrl", "avatarUrl"].map((name) => [name, [SOME_PICTURE]])),
+    ...Object.fromEntries(
+      ["imageUrl", "avatarUrl"].map((name) => [name, [picture.url, SOME_PICTURE]]),
+    ),
     ...Object.fromEntries(
       ["slots", "slotStart", "showFrom", "showUntil", "updatedAt"].map((name) => [name, slots]),
     ),

@@ -7,6 +7,7 @@ import { eq } from "drizzle-orm";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 
+import { SOME_PICTURE } from "../support/every-block";
 import { colorAt, download, HEIC_BYTES, plainPicture, sidewaysPhoto } from "../support/pictures";
 import { makePage } from "../support/server";
 import { sharedServer } from "../support/shared-server";
@@ -151,4 +152,37 @@ describe("an upload is refused", () => {
       refusal(404, /Page not found/),
     );
   });
+});
+
+test("a picture that is not stored is refused wherever it would be shown", async () => {
+  const owner = await server.signUp();
+  const page = await makePage(owner.api, { blocks: ["A"] });
+  const params = { id: page.id, blockId: page.blocks[0].id };
+  const { url } = await uploadFile(owner.api, small);
+  const at = (field: string) => ({ fields: { [field]: expect.stringContaining("isn't stored") } });
+
+  for (const imageUrl of [SOME_PICTURE, url.replace("300x", "301x")]) {
+    await expect(
+      owner.api.addBlock({ params, body: { type: "photo", config: { imageUrl } } }),
+    ).rejects.toMatchObject(at("config.imageUrl"));
+    await expect(
+      owner.api.changeBlock({ params, body: { config: { imageUrl } } }),
+    ).rejects.toMatchObject(at("config.imageUrl"));
+    await expect(
+      owner.api.changePage({ params, body: { avatarUrl: imageUrl } }),
+    ).rejects.toMatchObject(at("avatarUrl"));
+    await expect(
+      owner.api.changePage({ params, body: { background: { kind: "image", value: imageUrl } } }),
+    ).rejects.toMatchObject(at("background"));
+  }
+  expect(await owner.api.getPage({ params })).toEqual(page);
+});
+
+test("a picture that a server has just served is gone there once its page is deleted", async () => {
+  const [owner, twin] = [await server.signUp(), await server.twin()];
+  const { url: imageUrl } = await uploadFile(owner.api, small);
+  const page = await makePage(owner.api, { blocks: [{ type: "photo", config: { imageUrl } }] });
+  expect((await fetch(twin.url + imageUrl)).status).toBe(200);
+  await owner.api.deletePage({ params: page });
+  expect((await fetch(twin.url + imageUrl)).status).toBe(404);
 });

@@ -18,12 +18,11 @@ import { and, eq, max, sql } from "drizzle-orm";
 import type { Context } from "../context";
 import type { Member } from "../http/guard";
 import { notFound } from "../http/refusals";
+import { requireStoredPictures } from "../media/require-stored";
 import { onPage } from "./load";
 import { requireRoomForBlock } from "./room";
 import { blockFromRow, rowFromBlock } from "./rows";
 import { lockPage, raiseVersion } from "./versions";
-
-const bytewisePlace = sql`${blocks.place} collate "C"`;
 
 /** Finds deleted blocks too. */
 async function findBlock(db: Queries, id: string): Promise<Block | undefined> {
@@ -32,13 +31,13 @@ async function findBlock(db: Queries, id: string): Promise<Block | undefined> {
 }
 
 async function withPosition(db: Queries, block: Block): Promise<Block> {
-  const isAbove = sql`(${bytewisePlace}, ${blocks.id}) < (${block.place}, ${block.id})`;
+  const isAbove = sql`(${blocks.place}, ${blocks.id}) < (${block.place}, ${block.id})`;
   return { ...block, position: await db.$count(blocks, and(onPage(block.pageId), isAbove)) };
 }
 
 async function placeAtEnd(db: Queries, pageId: string): Promise<string> {
   const [last] = await db
-    .select({ place: max(bytewisePlace) })
+    .select({ place: max(blocks.place) })
     .from(blocks)
     .where(onPage(pageId));
   return placeAfter(last?.place ?? null);
@@ -57,6 +56,11 @@ export function addBlock(context: Context, member: Member, fields: NewBlock): Pr
     const place = fields.place ?? (await placeAtEnd(transaction, pageId));
     const at = editTime(fields.updatedAt, context.now(), []);
     const block = createdBlock(pageId, { ...fields, id, place }, at);
+    await requireStoredPictures(
+      transaction,
+      { after: block.config, path: "config." },
+      context.now(),
+    );
     await transaction.insert(blocks).values(rowFromBlock(block));
     await raiseVersion(transaction, { pageId }, { hadBlock: true });
     return withPosition(transaction, block);
@@ -83,6 +87,8 @@ export function changeBlock(
     if (after !== before) {
       // Fields that are each fine may clash once merged, as a price with no currency does.
       blockSchema.parse(after);
+      const configs = { before: before.config, after: after.config, path: "config." };
+      await requireStoredPictures(transaction, configs, context.now());
       await transaction.update(blocks).set(rowFromBlock(after)).where(eq(blocks.id, blockId));
       await raiseVersion(transaction, { pageId });
     }
