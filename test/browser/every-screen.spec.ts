@@ -1,28 +1,15 @@
 import { readdirSync } from "node:fs";
 import path from "node:path";
 
-import type { Page } from "@playwright/test";
+import type { Page, Route } from "@playwright/test";
 
-import { storeSession, WIDE } from "../support/browser-app";
-import { busyAccount } from "../support/busy-account";
-import { expectAccessible } from "./support/accessibility";
+import { makePage } from "../support/server";
+import { expectFinished } from "./support/finish";
 import { expect, test } from "./support/fixtures";
+import { button } from "./support/sign-in";
+import { signInWordy } from "./support/wordy-account";
 
 const ROUTES_FOLDER = path.join(import.meta.dirname, "../../apps/mobile/src/app");
-const LONG_WORD = "W".repeat(100);
-const SIZES = { pages: 2, links: 1, contacts: 2, orders: 1, members: 1, visitsADay: 5 };
-
-const DEVICES = {
-  "320 wide in the dark": { viewport: { width: 320, height: 640 }, colorScheme: "dark" },
-  "1280 wide in the light": { ...WIDE, colorScheme: "light" },
-} as const;
-
-/** The buttons that open a sheet or a question holding typed text. */
-const SHEETS: Record<string, RegExp> = {
-  "/pages/[id]/contacts": /^W{100}.*@/,
-  "/pages/[id]/sales": /W book/,
-  "/pages/[id]/settings": /Delete page/,
-};
 
 /** Read from the route files, so that a new screen joins by itself. */
 function addressesIn(group: string) {
@@ -31,61 +18,101 @@ function addressesIn(group: string) {
     .map((file) => `/${file}`.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, "") || "/");
 }
 
-/** Text and controls that reach past the window's side, but for those in a row made to scroll. */
-function overflowing(page: Page) {
-  return page.locator("[dir], button, input").evaluateAll((elements) =>
-    elements
-      .filter((element) => {
-        for (let box = element.parentElement; box; box = box.parentElement) {
-          if (getComputedStyle(box).overflow === "auto hidden") return false;
-        }
-        const { left, right } = element.getBoundingClientRect();
-        return left < -1 || right > innerWidth + 1;
-      })
-      .map((element) => element.ariaLabel ?? element.textContent),
-  );
-}
+const SCREENS = addressesIn("(signed-in)");
 
-async function expectFinished(page: Page) {
+/** These two are drawn from the session alone. */
+const FETCHING_SCREENS = SCREENS.filter((screen) => !["/account", "/plan"].includes(screen));
+
+const addressOf = (screen: string, pageId: string, blockId: string) =>
+  screen.replace("[id]", pageId).replace("[blockId]", blockId);
+
+const skeletons = (page: Page) => page.getByRole("progressbar", { name: "Loading" });
+
+async function expectLoaded(page: Page) {
   await expect(page.getByRole("heading").first()).toBeVisible();
-  await expect(page.getByRole("progressbar", { name: "Loading" })).toHaveCount(0);
-  await expect(page.getByRole("button", { name: "Try again" })).toBeHidden();
-  await expectAccessible(page);
-  expect.soft(await overflowing(page), `what overflows on ${page.url()}`).toEqual([]);
-  expect(await page.evaluate(() => document.documentElement.scrollWidth - innerWidth)).toBe(0);
+  await expect(skeletons(page)).toHaveCount(0);
+  await expect(button(page, "Try again")).toBeHidden();
 }
 
-for (const [name, device] of Object.entries(DEVICES)) {
-  test.describe(name, () => {
-    test.use(device);
+test.describe.configure({ mode: "parallel" });
+test.use({ reducedMotion: "reduce" });
+test.slow();
 
-    test("every screen before signing in fits and is accessible", async ({ page, open }) => {
-      for (const address of [...addressesIn("(signed-out)"), "/no-such-screen"]) {
-        await open(address);
-        await test.step(address, () => expectFinished(page));
-      }
-    });
+test("every screen before signing in is finished", async ({ page, open }) => {
+  for (const screen of [...addressesIn("(signed-out)"), "/no-such-screen"]) {
+    await open(screen);
+    await expectLoaded(page);
+    await expectFinished(page, `signed out ${screen}`);
+  }
+});
 
-    test("every screen of an account fits very long text and is accessible", async ({
-      page,
-      context,
-      open,
-      server,
-    }) => {
-      test.slow();
-      const { account, pageId, linkId } = await busyAccount(server, LONG_WORD, SIZES);
-      const body = { url: `${server.url}/${LONG_WORD}`, active: false };
-      await account.api.saveWebhook({ params: { id: pageId }, body });
-      await storeSession(context, account);
+test("every screen holds very long text", async ({ page, context, open, server }) => {
+  const { pageId, linkId } = await signInWordy(server, context);
+  for (const screen of SCREENS) {
+    await open(addressOf(screen, pageId, linkId));
+    await expectLoaded(page);
+    await expectFinished(page, `long text ${screen}`);
+  }
+});
 
-      for (const address of addressesIn("(signed-in)")) {
-        await open(address.replace("[id]", pageId).replace("[blockId]", linkId));
-        await test.step(address, () => expectFinished(page));
-        if (!SHEETS[address]) continue;
-        await page.getByRole("button", { name: SHEETS[address] }).click();
-        await expect(page.getByRole("dialog")).toBeVisible();
-        await test.step(`the sheet on ${address}`, () => expectFinished(page));
-      }
-    });
+test("every screen is finished with nothing in it", async ({ page, open, owner: { api } }) => {
+  const { id, blocks } = await makePage(api, { blocks: ["Shop"] });
+  const blockId = blocks[0]!.id;
+  await api.changeBlock({ params: { id, blockId }, body: { deleted: true } });
+  for (const screen of SCREENS) {
+    await open(addressOf(screen, id, blockId));
+    await expectLoaded(page);
+    await expectFinished(page, `empty ${screen}`);
+  }
+});
+
+test("every screen of a page that is gone leads back to Pages", async ({ page, open, owner }) => {
+  const { id, blocks } = await makePage(owner.api, { blocks: ["Shop"] });
+  await owner.api.deletePage({ params: { id } });
+  for (const screen of SCREENS.filter((one) => one.includes("[id]"))) {
+    await open(addressOf(screen, id, blocks[0]!.id));
+    await expect(button(page, "Go to your pages")).toBeVisible();
+  }
+  await expectFinished(page, "empty gone page");
+  await button(page, "Go to your pages").click();
+  await expect(page.getByText("Create your first page")).toBeVisible();
+  await expectFinished(page, "empty no pages");
+});
+
+const TROUBLES = {
+  loading: {
+    answer: () => {},
+    expectShown: (page: Page) => expect(skeletons(page).first()).toBeVisible(),
+  },
+  failing: {
+    answer: (route: Route) => route.abort(),
+    async expectShown(page: Page) {
+      await expect(button(page, "Try again")).toBeVisible();
+      await expect(skeletons(page)).toHaveCount(0);
+    },
+  },
+  offline: {
+    answer: () => {},
+    async expectShown(page: Page) {
+      await page.getByRole("heading").first().waitFor();
+      await page.context().setOffline(true);
+      await expect(page.getByText("You're offline")).toBeVisible();
+      await expect(skeletons(page)).toHaveCount(0);
+    },
+  },
+};
+
+for (const [trouble, { answer, expectShown }] of Object.entries(TROUBLES)) {
+  test(`every screen says so while it is ${trouble}`, async ({ page, context, open, owner }) => {
+    const { id, blocks } = await makePage(owner.api, { blocks: ["Shop"] });
+    await page.route(/:\d+\/(pages|payments|account|billing)\b/, (route) =>
+      route.request().resourceType() === "xhr" ? answer(route) : route.fallback(),
+    );
+    for (const screen of FETCHING_SCREENS) {
+      await context.setOffline(false);
+      await open(addressOf(screen, id, blocks[0]!.id));
+      await expectShown(page);
+      await expectFinished(page, `${trouble} ${screen}`);
+    }
   });
 }

@@ -84,7 +84,9 @@ test("a toast outlives the sheet that it appeared in, and leaves once its action
 
 test("a pasted code loses its spaces and completes", async () => {
   const onComplete = jest.fn();
-  await show(<CodeField label="Code" value="" onChangeText={() => {}} onComplete={onComplete} />);
+  await show(
+    <CodeField label="Code" digits={6} value="" onChangeText={() => {}} onComplete={onComplete} />,
+  );
   await userEvent.paste(screen.getByLabelText("Code"), " 123 456 ");
   expect(onComplete.mock.calls).toEqual([["123456"]]);
 });

@@ -3,6 +3,7 @@ export { Checkbox } from "./controls/checkbox";
 export { Chip, ChipRow } from "./controls/chip";
 export { IconButton } from "./controls/icon-button";
 export { Segmented } from "./controls/segmented";
+export { SlideArea } from "./controls/slide-area";
 export { Switch } from "./controls/switch";
 export { Tappable } from "./controls/tappable";
 export { Avatar } from "./display/avatar";
@@ -34,13 +35,22 @@ export { Row, Stack } from "./layout/stack";
 export { TabBar } from "./layout/tab-bar";
 export { confirm } from "./overlays/confirm";
 export { Menu, type MenuItem } from "./overlays/menu";
-export { Sheet } from "./overlays/sheet";
+export { Sheet, SheetSeries } from "./overlays/sheet";
 export { toast } from "./overlays/toast";
 export { announce } from "./platform/announce";
 export { haptics } from "./platform/haptics";
+export { useIsKeyboardUp } from "./platform/use-is-keyboard-up";
 export { useIsWide } from "./platform/use-is-wide";
 export { useReducedMotion } from "./platform/use-reduced-motion";
+export { useSpoken } from "./platform/use-spoken";
 export { makeStyles, useTheme, type Theme } from "./theme/theme";
-export { DURATION_MS, PREVIEW_WIDTH_PT, radius, space, TOUCH_PT } from "./theme/tokens";
+export {
+  DURATION_MS,
+  MAX_FONT_SCALE,
+  PREVIEW_WIDTH_PT,
+  radius,
+  space,
+  TOUCH_PT,
+} from "./theme/tokens";
 export type { Ink, Tone } from "./theme/tone";
 export { UiProvider } from "./ui-provider";

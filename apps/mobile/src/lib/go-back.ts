@@ -5,3 +5,7 @@ export function goBack(parent: Href): void {
   if (router.canGoBack()) router.back();
   else router.replace(parent);
 }
+
+export function goToPages(): void {
+  router.dismissTo("/");
+}

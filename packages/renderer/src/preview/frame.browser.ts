@@ -5,6 +5,7 @@ const webView = (window as { ReactNativeWebView?: { postMessage(text: string): v
   .ReactNativeWebView;
 
 let labels: BlockLabels = {};
+let revealed: string | null = null;
 /** A block may be asked for before the patch that brings it. */
 let awaited: string | null = null;
 
@@ -49,7 +50,7 @@ function receive({ data, source }: MessageEvent<string>): void {
   if (message.type === "label") labels = message.labels;
   if (message.type === "reveal") {
     for (const details of document.querySelectorAll("details")) details.open = false;
-    awaited = message.blockId;
+    awaited = revealed = message.blockId;
   }
   drawLabels();
   revealAwaited();
@@ -66,6 +67,10 @@ function reportTap(event: MouseEvent): void {
 // Android's web view dispatches on the document and iOS's on the window: capturing hears both.
 addEventListener("message", receive, true);
 addEventListener("click", reportTap);
+addEventListener("resize", () => {
+  awaited = revealed;
+  revealAwaited();
+});
 for (const leaving of ["submit", "auxclick", "contextmenu", "dragstart"]) {
   addEventListener(leaving, (event) => event.preventDefault());
 }

@@ -25,6 +25,8 @@ type ButtonProps = Action & {
   loading?: boolean;
   disabled?: boolean;
   grow?: boolean;
+  /** False keeps a press from a parent that would take the touch as soon as it moves. */
+  cancelable?: boolean;
   accessibilityLabel?: string;
   testID?: string;
 };

@@ -4,6 +4,7 @@ import { Button, type Action } from "../controls/button";
 import { IconButton } from "../controls/icon-button";
 import type { IconName } from "../icons";
 import { Stack } from "../layout/stack";
+import { useSpoken } from "../platform/use-spoken";
 import { useTheme } from "../theme/theme";
 import { radius, space } from "../theme/tokens";
 import { inkOn, washColor, type Tone } from "../theme/tone";
@@ -36,6 +37,7 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactNode {
   const backgroundColor = washColor(useTheme(), tone);
+  useSpoken(tone === "danger" ? message : null);
   return (
     <View
       role={tone === "danger" ? "alert" : "status"}

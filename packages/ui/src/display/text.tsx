@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from "react-native";
 import { useTheme } from "../theme/theme";
+import { MAX_FONT_SCALE } from "../theme/tokens";
 import { inkColor, type Ink } from "../theme/tone";
 import { typeScale } from "../theme/type-scale";
 import { faces } from "../theme/typeface";
@@ -35,7 +36,7 @@ export function Text({
   return (
     <NativeText
       numberOfLines={lines}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...(heading && { role: "heading", "aria-level": heading })}
       {...text}
       style={[

@@ -4,17 +4,17 @@ import { Text } from "../display/text";
 import { Row } from "../layout/stack";
 import { Field, useFieldStyles, type FieldProps } from "./field";
 
-const DIGITS = 6;
-
 type CodeFieldProps = FieldProps & {
+  digits: number;
   value: string;
   onChangeText: (code: string) => void;
   onComplete?: (code: string) => void;
   autoFocus?: boolean;
 };
 
-/** Six boxes drawn under one real input, so that paste and autofill work as they do anywhere. */
+/** Boxes drawn under one real input, so that paste and autofill work as they do anywhere. */
 export function CodeField({
+  digits,
   value,
   onChangeText,
   onComplete,
@@ -23,19 +23,19 @@ export function CodeField({
 }: CodeFieldProps): ReactNode {
   const styles = useFieldStyles();
   const [focused, setFocused] = useState(false);
-  const cursor = focused ? Math.min(value.length, DIGITS - 1) : -1;
+  const cursor = focused ? Math.min(value.length, digits - 1) : -1;
 
   function change(typed: string): void {
-    const code = typed.replace(/\D/g, "").slice(0, DIGITS);
+    const code = typed.replace(/\D/g, "").slice(0, digits);
     onChangeText(code);
-    if (code.length === DIGITS && code !== value) onComplete?.(code);
+    if (code.length === digits && code !== value) onComplete?.(code);
   }
 
   return (
     <Field {...field}>
       <View>
         <Row aria-hidden gap="sm">
-          {Array.from({ length: DIGITS }, (_, index) => (
+          {Array.from({ length: digits }, (_, index) => (
             <View
               key={index}
               style={[
@@ -59,7 +59,6 @@ export function CodeField({
           autoFocus={autoFocus}
           autoComplete="one-time-code"
           inputMode="numeric"
-          caretHidden
           style={own.input}
         />
       </View>

@@ -3,6 +3,7 @@ import { Icon } from "../display/icon";
 import { Text } from "../display/text";
 import { Row, Stack } from "../layout/stack";
 import { quickTransition } from "../platform/transition";
+import { useSpoken } from "../platform/use-spoken";
 import { makeStyles } from "../theme/theme";
 import { CONTROL_HEIGHT_PT, radius, space } from "../theme/tokens";
 import { faces } from "../theme/typeface";
@@ -16,6 +17,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useSpoken(error);
   return (
     <Stack gap="xs">
       <Text variant="caption" weight="semibold">
@@ -23,7 +25,7 @@ export function Field({
       </Text>
       {children}
       {!!error && (
-        <Row role="alert" aria-live="polite" gap="xs" align="start">
+        <Row role="alert" gap="xs" align="start">
           <Icon name="circle-alert" size="sm" tone="danger" />
           <Text variant="caption" tone="danger">
             {error}

@@ -1,18 +1,13 @@
-import { useId, useRef, type ReactNode } from "react";
-import { View, type GestureResponderEvent } from "react-native";
+import { useId, type ReactNode } from "react";
+import { View } from "react-native";
 import { Defs, LinearGradient, Rect, Stop, Svg } from "react-native-svg";
+import { SlideArea } from "../controls/slide-area";
 import { makeStyles } from "../theme/theme";
 import { radius, TOUCH_PT } from "../theme/tokens";
 
 const THUMB_PT = 28;
 const TRACK_PT = 20;
 const STEP = 0.02;
-const DIRECTIONS: Record<string, number> = {
-  increment: 1,
-  ArrowRight: 1,
-  decrement: -1,
-  ArrowLeft: -1,
-};
 
 type GradientSliderProps = {
   label: string;
@@ -25,6 +20,8 @@ type GradientSliderProps = {
 };
 
 const clamp = (value: number): number => Math.min(1, Math.max(0, value));
+const valueAt = (x: number, width: number): number =>
+  clamp((x - THUMB_PT / 2) / (width - THUMB_PT));
 
 export function GradientSlider({
   label,
@@ -36,42 +33,14 @@ export function GradientSlider({
 }: GradientSliderProps): ReactNode {
   const styles = useStyles();
   const gradientId = useId();
-  const track = useRef({ left: 0, width: 1 });
-
-  function valueAt({ nativeEvent }: GestureResponderEvent): number {
-    const { left, width } = track.current;
-    return clamp((nativeEvent.pageX - left - THUMB_PT / 2) / (width - THUMB_PT));
-  }
-
-  function step(command: string): void {
-    const direction = DIRECTIONS[command];
-    if (direction) onSettle(clamp(value + direction * STEP));
-  }
 
   return (
-    <View
-      accessible
-      role="slider"
-      tabIndex={0}
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={Math.round(value * 100)}
-      accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
-      onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-      {...{
-        onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }) => step(nativeEvent.key),
-      }}
-      onLayout={({ nativeEvent }) => (track.current.width = nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => true}
-      onResponderTerminationRequest={() => false}
-      onResponderGrant={(event) => {
-        track.current.left = event.nativeEvent.pageX - event.nativeEvent.locationX;
-        onSlide(valueAt(event));
-      }}
-      onResponderMove={(event) => onSlide(valueAt(event))}
-      onResponderRelease={(event) => onSettle(valueAt(event))}
-      onResponderTerminate={() => onSettle(value)}
+    <SlideArea
+      label={label}
+      value={{ now: Math.round(value * 100), max: 100 }}
+      onSlide={(x, width) => onSlide(valueAt(x, width))}
+      onSettle={(x, width) => onSettle(valueAt(x, width))}
+      onStep={(direction) => onSettle(clamp(value + direction * STEP))}
       style={styles.target}
     >
       <View style={styles.untouchable}>
@@ -89,7 +58,7 @@ export function GradientSlider({
           <View style={[styles.thumb, { left: `${value * 100}%`, backgroundColor: thumbColor }]} />
         </View>
       </View>
-    </View>
+    </SlideArea>
   );
 }
 

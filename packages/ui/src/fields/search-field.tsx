@@ -3,7 +3,7 @@ import { TextInput, View } from "react-native";
 import { IconButton } from "../controls/icon-button";
 import { Icon } from "../display/icon";
 import { useTheme } from "../theme/theme";
-import { space } from "../theme/tokens";
+import { MAX_FONT_SCALE, space } from "../theme/tokens";
 import { useFieldStyles } from "./field";
 
 type SearchFieldProps = {
@@ -26,6 +26,7 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.muted}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

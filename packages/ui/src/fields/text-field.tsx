@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 import { IconButton } from "../controls/icon-button";
 import { Text } from "../display/text";
 import { useTheme } from "../theme/theme";
+import { MAX_FONT_SCALE } from "../theme/tokens";
 import { Field, useFieldStyles, type FieldProps } from "./field";
 
 const VERBATIM = { autoCapitalize: "none", autoCorrect: false, spellCheck: false } as const;
@@ -68,6 +69,7 @@ export function TextField({
           aria-invalid={!!error}
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...KINDS[kind]}
           secureTextEntry={isSecret && !revealed}
           {...input}

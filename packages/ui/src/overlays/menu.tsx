@@ -12,7 +12,6 @@ type MenuProps = {
   title: string;
   items: readonly MenuItem[];
   onRequestClose: () => void;
-  besidePreview?: boolean;
   /** The items open a share sheet or picker, which has to wait for the menu to go. */
   opensSystemSheet?: boolean;
 };

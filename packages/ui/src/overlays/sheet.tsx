@@ -1,32 +1,27 @@
-import { createContext, use, type ReactNode } from "react";
-import { Animated, KeyboardAvoidingView, ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { IconButton } from "../controls/icon-button";
-import { Text } from "../display/text";
+import { createContext, use, useLayoutEffect, useRef, useState, type ReactNode } from "react";
+import { StyleSheet } from "react-native";
+
 import { useIsWide } from "../platform/use-is-wide";
-import { makeStyles } from "../theme/theme";
-import { PREVIEW_WIDTH_PT, radius, space } from "../theme/tokens";
+import { PREVIEW_WIDTH_PT } from "../theme/tokens";
 import { confirm } from "./confirm";
 import { SheetOverlayHost } from "./host";
 import { Layer } from "./layer";
+import { type PanelProps, SheetPanel } from "./sheet-panel";
 import { useLeaveGuard } from "./use-leave-guard";
-import { useSheetMotion } from "./use-sheet-motion";
 
-type SheetProps = {
-  open: boolean;
-  title: string;
-  /** The sheet stays until `open` turns false. */
-  onRequestClose: () => void;
-  /** Asks before closing or going back. */
-  unsaved?: boolean;
-  onBack?: () => void;
-  footer?: ReactNode;
+type SeriesProps = {
   /** On wide screens, leaves the preview's column undimmed. */
   besidePreview?: boolean;
-  /** False gives a tall, unpadded body for a list that scrolls by itself. */
-  scroll?: boolean;
   children: ReactNode;
 };
+
+type StepProps = PanelProps & {
+  /** Asks before closing or going back. */
+  unsaved?: boolean;
+};
+
+/** Tells a series what its present sheet is called, and how to close it. */
+type Present = (title: string, close: () => void) => void;
 
 const DISCARD = {
   title: "Discard your changes?",
@@ -36,131 +31,61 @@ const DISCARD = {
 };
 
 const BesidePreview = createContext(false);
+const Series = createContext<Present | null>(null);
 
-/** Rises from the bottom on phones and floats on wide screens. Nest one to open it over another. */
-export function Sheet({ open, ...sheet }: SheetProps): ReactNode {
-  return open ? <OpenSheet {...sheet} /> : null;
-}
-
-function OpenSheet({
-  title,
-  onRequestClose,
-  unsaved,
-  onBack,
-  footer,
-  besidePreview,
-  scroll = true,
-  children,
-}: Omit<SheetProps, "open">): ReactNode {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
+/** One layer for sheets that follow each other. With one each, iOS would show nothing in between. */
+export function SheetSeries({ besidePreview, children }: SeriesProps): ReactNode {
   const isWide = useIsWide();
   const sparesPreview = use(BesidePreview) || !!besidePreview;
-  const guarded = (leave: () => void): (() => void) =>
-    unsaved ? () => void confirm(DISCARD).then((agreed) => agreed && leave()) : leave;
-  const close = guarded(onRequestClose);
-  useLeaveGuard(!!unsaved, close);
-  const { translateY, dragHandlers } = useSheetMotion(close, isWide);
+  const [label, setLabel] = useState("");
+  const closePresent = useRef(() => {});
+  const [present] = useState<Present>(() => (title: string, close: () => void) => {
+    setLabel(title);
+    closePresent.current = close;
+  });
 
   return (
     <Layer
-      label={title}
-      onRequestClose={close}
+      label={label}
+      onRequestClose={() => closePresent.current()}
       style={isWide && sparesPreview && styles.besidePreview}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, isWide && styles.wideStage]}>
-        {/* Takes the first focus, unless a field asks for it. */}
-        <Animated.View
-          tabIndex={-1}
-          style={[
-            styles.panel,
-            isWide
-              ? styles.widePanel
-              : { marginTop: insets.top + space.xl, paddingBottom: insets.bottom },
-            !scroll && styles.tall,
-            { transform: [{ translateY }] },
-          ]}
-        >
-          <View {...(!isWide && dragHandlers)}>
-            {!isWide && <View style={styles.grabber} />}
-            <View style={[styles.header, onBack && styles.withBack]}>
-              {onBack && (
-                <IconButton
-                  icon="chevron-left"
-                  label="Back"
-                  tone="accent"
-                  onPress={guarded(onBack)}
-                />
-              )}
-              <Text grow variant="heading" heading={2} lines={2}>
-                {title}
-              </Text>
-              <IconButton icon="x" label="Close" onPress={close} />
-            </View>
-          </View>
-          <BesidePreview value={sparesPreview}>
-            {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={styles.fill}>{children}</View>
-            )}
-            {!!footer && <View style={styles.footer}>{footer}</View>}
-          </BesidePreview>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <BesidePreview value={sparesPreview}>
+        <Series value={present}>{children}</Series>
+      </BesidePreview>
       <SheetOverlayHost />
     </Layer>
   );
 }
 
-const useStyles = makeStyles(({ colors, shadows }) => ({
-  besidePreview: { marginRight: PREVIEW_WIDTH_PT },
-  stage: { flex: 1, alignItems: "center", justifyContent: "flex-end", pointerEvents: "box-none" },
-  wideStage: { justifyContent: "center" },
-  panel: {
-    flexShrink: 1,
-    width: "100%",
-    maxWidth: 640,
-    outlineStyle: "solid",
-    outlineWidth: 0,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.page,
-    boxShadow: `0 0 0 1px ${colors.border}, ${shadows.lifted}`,
-  },
-  widePanel: {
-    maxWidth: 520,
-    marginVertical: space.xxl,
-    paddingTop: space.sm,
-    borderRadius: radius.sheet,
-  },
-  tall: { height: 680 },
-  grabber: {
-    alignSelf: "center",
-    width: 36,
-    height: 4,
-    marginTop: space.sm,
-    borderRadius: radius.full,
-    backgroundColor: colors.border,
-  },
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingVertical: space.xs,
-    paddingStart: space.lg,
-    paddingEnd: space.sm,
-    userSelect: "none",
-  },
-  withBack: { paddingStart: space.xs },
-  body: { gap: space.lg, padding: space.lg, paddingTop: space.xs },
-  fill: { flex: 1 },
-  footer: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-  },
-}));
+function Step({ unsaved, onRequestClose, onBack, ...panel }: StepProps): ReactNode {
+  const present = use(Series);
+  const guarded = (leave: () => void): (() => void) =>
+    unsaved ? () => void confirm(DISCARD).then((agreed) => agreed && leave()) : leave;
+  const close = guarded(onRequestClose);
+  useLeaveGuard(!!unsaved, close);
+  useLayoutEffect(() => present?.(panel.title, close));
+
+  return (
+    <Series value={null}>
+      <SheetPanel {...panel} onRequestClose={close} onBack={onBack && guarded(onBack)} />
+    </Series>
+  );
+}
+
+/**
+ * Rises from the bottom on phones and floats on wide screens, and stays until `open` turns false.
+ * Nest one to open it over another.
+ */
+export function Sheet({
+  open,
+  besidePreview,
+  ...step
+}: StepProps & SeriesProps & { open: boolean }): ReactNode {
+  const isInSeries = use(Series) !== null;
+  if (!open) return null;
+  const sheet = <Step {...step} />;
+  return isInSeries ? sheet : <SheetSeries besidePreview={besidePreview}>{sheet}</SheetSeries>;
+}
+
+const styles = StyleSheet.create({ besidePreview: { marginRight: PREVIEW_WIDTH_PT } });

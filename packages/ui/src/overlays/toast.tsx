@@ -80,6 +80,7 @@ function ToastCard({ message, tone, action }: Notice): ReactNode {
         <Button
           variant="quiet"
           size="sm"
+          cancelable={false}
           label={action.label}
           onPress={() => {
             Toast.hide();

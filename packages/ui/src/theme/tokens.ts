@@ -9,3 +9,4 @@ export const TOUCH_PT = 44;
 export const CONTROL_HEIGHT_PT = 48;
 export const WIDE_FROM_PT = 1000;
 export const PREVIEW_WIDTH_PT = 440;
+export const MAX_FONT_SCALE = 2;

@@ -5,6 +5,7 @@ import { format } from "date-fns/format";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { goToPages } from "../../lib/go-back";
 import { useUser } from "../../lib/session";
 import { LeavingGroup } from "./leaving-group";
 import { SecurityGroup } from "./security-group";
@@ -16,7 +17,7 @@ export function AccountScreen(): ReactNode {
   const onlyEdits = useOnlyEdits();
   const { afterSignIn, prompt } = useRecentSignIn();
   return (
-    <Screen title="Account" onBack={() => router.dismissTo("/")}>
+    <Screen title="Account" onBack={goToPages}>
       <Card>
         <Row gap="lg">
           <Avatar size="lg" initial={initialOf(email)} seed={email} />

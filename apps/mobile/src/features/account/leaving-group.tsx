@@ -8,12 +8,12 @@ import { useApi } from "../../lib/api";
 import { countUnsentEdits } from "../../lib/edits/unsent";
 import { endSession, useUser } from "../../lib/session";
 import { useSignOut } from "../auth/use-sign-out";
+import { STORES_HERE } from "../plan/stores";
 import type { AfterSignIn } from "./use-recent-sign-in";
 
 const DELETION = {
   title: "Delete your account?",
-  message:
-    "Your pages go at once, with their contacts and stats, for your team too. This can't be undone.\n\nIt doesn't end a subscription: cancel that in the App Store or Google Play.",
+  message: `Your pages go at once, with their contacts and stats, for your team too. This can't be undone.\n\nIt doesn't end a subscription: cancel that in ${STORES_HERE}.`,
   confirmLabel: "Delete account",
   danger: true,
 };

@@ -8,7 +8,7 @@ import { useController, useForm } from "react-hook-form";
 import { useApi } from "../../lib/api";
 import { errorMessage } from "../../lib/show-error";
 import { NEW_PASSWORD_FIELD } from "../auth/new-password-field";
-import { inputProps } from "../pages/input-props";
+import { inputProps } from "../../lib/input-props";
 
 const resolver = zodResolver(passwordChangeSchema);
 

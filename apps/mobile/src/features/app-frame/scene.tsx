@@ -6,7 +6,7 @@ import { Platform, View, type ViewStyle } from "react-native";
 // keeps its lists measured and scrolled.
 const BEHIND = Platform.select({ web: { visibility: "hidden" } as ViewStyle });
 
-function Scene({ children }: { children: ReactNode }): ReactNode {
+export function Scene({ children }: { children: ReactNode }): ReactNode {
   const isFocused = useIsFocused();
   return <View style={[{ flex: 1 }, !isFocused && BEHIND]}>{children}</View>;
 }

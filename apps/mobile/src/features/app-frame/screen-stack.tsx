@@ -1,13 +1,24 @@
 import { useReducedMotion, useTheme } from "@fingerpost/ui";
 import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
-import { type ReactNode, useMemo } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { Platform } from "react-native";
 
-import { renderScene } from "./scene";
+import { UnlessGone } from "../page-frame/unless-gone";
+import { Scene } from "./scene";
 
 // In a browser any other presentation takes a covered screen out of the layout. Its list would then
 // measure each row as empty, and draw them all.
 const presentation = Platform.select({ web: "transparentModal" as const });
+
+interface ScreenProps {
+  route: { name: string; params?: { id?: string } };
+  children: ReactNode;
+}
+
+function renderScreen({ route, children }: ScreenProps): ReactElement {
+  const pageId = route.name.startsWith("pages/") && route.params?.id;
+  return <Scene>{pageId ? <UnlessGone pageId={pageId}>{children}</UnlessGone> : children}</Scene>;
+}
 
 /** Screens draw their own headers, so the navigator lends only its background and transitions. */
 export function ScreenStack({ animation }: { animation?: "fade" }): ReactNode {
@@ -20,8 +31,14 @@ export function ScreenStack({ animation }: { animation?: "fade" }): ReactNode {
   return (
     <ThemeProvider value={theme}>
       <Stack
-        screenLayout={renderScene}
-        screenOptions={{ headerShown: false, presentation, animation: still ? "none" : animation }}
+        screenLayout={renderScreen}
+        screenOptions={{
+          headerShown: false,
+          presentation,
+          animation: still ? "none" : animation,
+          // From iOS 26 a swipe anywhere would go back, also one that moves a slider.
+          fullScreenGestureEnabled: false,
+        }}
       />
     </ThemeProvider>
   );

@@ -40,6 +40,7 @@ export function CodeForm({ challenge, onSubmit }: Props): ReactNode {
       <CodeField
         autoFocus
         label="Code"
+        digits={CODE_DIGITS}
         hint={`It works for ${CODE_MINUTES} minutes.`}
         error={attempt.failure}
         value={typed}

@@ -4,7 +4,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 
-import { inputProps } from "../pages/input-props";
+import { inputProps } from "../../lib/input-props";
 import { NEW_PASSWORD_FIELD } from "./new-password-field";
 import { useAttempt } from "./use-attempt";
 

@@ -26,7 +26,7 @@ interface PickerProps {
 
 export function BlockPicker({ children, onChoose, onPasteList, onClose }: PickerProps): ReactNode {
   return (
-    <Sheet open besidePreview title="Add a block" onRequestClose={onClose}>
+    <Sheet open title="Add a block" onRequestClose={onClose}>
       {children}
       <Group>
         {BLOCK_TYPES.map((type) => (
@@ -57,7 +57,7 @@ export function PresetPicker({
 }: PresetsProps): ReactNode {
   const title = `Choose a ${kindOf(type).name.toLowerCase()}`;
   return (
-    <Sheet open besidePreview title={title} onBack={onBack} onRequestClose={onClose}>
+    <Sheet open title={title} onBack={onBack} onRequestClose={onClose}>
       <Group>
         {presets.map((preset) => (
           <OfferRow key={preset.name} offer={preset} onPress={() => onChoose(preset.values())} />

@@ -38,7 +38,6 @@ export function FormSheet({
   return (
     <Sheet
       open
-      besidePreview
       title={title}
       unsaved={isDirty}
       onRequestClose={onClose}

@@ -5,6 +5,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { usePage } from "../../lib/edits/use-page";
+import { goToPages } from "../../lib/go-back";
 import { useOnline } from "../../lib/online";
 import { usePageId } from "../../lib/page-id";
 import { LIST_SKELETON, PagedList } from "../../lib/paged-list";
@@ -16,7 +17,7 @@ import { FormFilter } from "./form-filter";
 import { NoResponses } from "./no-responses";
 import { useContacts, useExportContacts } from "./queries";
 
-const HEADER = { title: "Contacts", scroll: false, onBack: () => router.dismissTo("/") };
+const HEADER = { title: "Contacts", scroll: false, onBack: goToPages };
 
 export function ContactsScreen(): ReactNode {
   const page = usePage(usePageId());

@@ -4,9 +4,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { usePage, useSyncStatus } from "../../lib/edits/use-page";
+import { goToPages } from "../../lib/go-back";
 import { usePageId } from "../../lib/page-id";
 import { QueryView } from "../../lib/query-view";
-import { goToPages } from "../editor/editor-frame";
 import { History } from "../editor/history";
 import { SyncBanners } from "../editor/sync-notices";
 import { describeSync } from "../editor/wording";

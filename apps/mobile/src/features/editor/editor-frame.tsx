@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useSyncStatus } from "../../lib/edits/use-page";
+import { goToPages } from "../../lib/go-back";
 import { useOnline } from "../../lib/online";
 import { useUser } from "../../lib/session";
 
@@ -16,10 +17,6 @@ import type { Editor } from "./use-editor";
 import { useIsCramped } from "./use-is-cramped";
 import { usePublish } from "./use-publish";
 import { describeSync } from "./wording";
-
-export function goToPages(): void {
-  router.dismissTo("/");
-}
 
 function OwnerActions({ page }: { page: Page }): ReactNode {
   const isWide = useIsWide();

@@ -1,12 +1,13 @@
 import type { Page } from "@fingerpost/rules/page";
 import { pastedLinks } from "@fingerpost/rules/pasted-links";
-import { Screen, Skeleton, useIsWide } from "@fingerpost/ui";
+import { Screen, SheetSeries, Skeleton, useIsWide } from "@fingerpost/ui";
 import { type ReactNode, useMemo, useRef } from "react";
 
 import { usePage, usePageSync } from "../../lib/edits/use-page";
+import { goToPages } from "../../lib/go-back";
 import { usePageId } from "../../lib/page-id";
 import { QueryView } from "../../lib/query-view";
-import { EditorFrame, goToPages } from "./editor-frame";
+import { EditorFrame } from "./editor-frame";
 import { PhoneFooter, SelectionBar } from "./footers";
 import { ListHeader, NoBlocks, SearchBar } from "./list-header";
 import { BlockList } from "./list/block-list";
@@ -32,7 +33,11 @@ function PageEditor({ page }: { page: Page }): ReactNode {
     undo,
     redo,
     search: () => editor.search(query ?? ""),
-    escape: () => (query === null ? editor.select(null) : editor.search(null)),
+    escape() {
+      if (query === null) editor.select(null);
+      else editor.search(null);
+      return query !== null || selected !== null;
+    },
     paste(pasted) {
       if (pastedLinks(pasted).links.length > 0) editor.startPasting("end", pasted);
     },
@@ -64,7 +69,11 @@ function PageEditor({ page }: { page: Page }): ReactNode {
         header={query === null && <ListHeader page={page} editor={editor} />}
         empty={<NoBlocks query={query} />}
       />
-      {sheet && <OpenSheet sheet={sheet} page={page} editor={editor} />}
+      {sheet && (
+        <SheetSeries besidePreview>
+          <OpenSheet sheet={sheet} page={page} editor={editor} />
+        </SheetSeries>
+      )}
     </EditorFrame>
   );
 }

@@ -1,7 +1,17 @@
 import type { Page } from "@fingerpost/rules/page";
 import { countOf } from "@fingerpost/rules/text";
 import { SECOND_MS } from "@fingerpost/rules/time";
-import { type Action, Banner, Button, Card, Row, Spinner, Stack, Text } from "@fingerpost/ui";
+import {
+  type Action,
+  Banner,
+  Button,
+  Card,
+  Row,
+  Spinner,
+  Stack,
+  Text,
+  useSpoken,
+} from "@fingerpost/ui";
 import { type ReactNode, useEffect, useState } from "react";
 
 import type { TroubledEdit } from "../../lib/edits/sync-status";
@@ -30,6 +40,8 @@ interface TroubleProps {
 export function TroubleCard({ page, trouble, isStuck }: TroubleProps): ReactNode {
   const sync = usePageSync(page.id);
   const { id, edit, reason } = trouble;
+  const headline = `${isStuck ? "Not saved yet" : "Not saved"}: ${describeEdit(edit, page)}`;
+  useSpoken(headline);
   const giveUp: Action = isStuck
     ? { label: "Set aside", onPress: () => sync.setAside(id) }
     : { label: "Discard", onPress: () => sync.discard(id) };
@@ -37,7 +49,7 @@ export function TroubleCard({ page, trouble, isStuck }: TroubleProps): ReactNode
     <Card tone={isStuck ? "warning" : "danger"} padding="md" gap="sm">
       <Stack role="alert">
         <Text variant="label" lines={2}>
-          {isStuck ? "Not saved yet" : "Not saved"}: {describeEdit(edit, page)}
+          {headline}
         </Text>
         <Text variant="caption">{reason}</Text>
       </Stack>

@@ -1,10 +1,24 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler } from "react-native";
+
 export interface Shortcuts {
   undo(): void;
   redo(): void;
   search(): void;
-  escape(): void;
+  /** Ends searching or selecting. False when neither was going on. */
+  escape(): boolean;
   paste(text: string): void;
 }
 
-/** Phones have no keys to listen to outside a text field. */
-export function useShortcuts(_shortcuts: Shortcuts | null): void {}
+/** The one key that a phone has outside a text field is Android's Back. */
+export function useShortcuts(shortcuts: Shortcuts | null): void {
+  const isFocused = useIsFocused();
+  const onBack = useEffectEvent(() => shortcuts?.escape());
+
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => onBack());
+    return () => subscription.remove();
+  }, [isFocused]);
+}

@@ -8,7 +8,7 @@ import { useController, useForm } from "react-hook-form";
 import { useOnline } from "../../lib/online";
 import { isPlanLimit } from "../../lib/show-error";
 import { deviceTimeZone } from "../../lib/device-zone";
-import { inputProps } from "./input-props";
+import { inputProps } from "../../lib/input-props";
 import { useCreatePage } from "./queries";
 import { SlugField } from "./slug-field";
 import { slugRefusal } from "./slug-refusal";

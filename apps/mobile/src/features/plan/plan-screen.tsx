@@ -13,6 +13,7 @@ import { PlanCard } from "./plan-card";
 import { PlanNotice } from "./plan-notice";
 import { useOffers } from "./queries";
 import { RestoreButton } from "./store-buttons";
+import { STORES_HERE } from "./stores";
 
 export function PlanScreen(): ReactNode {
   const { reason } = useLocalSearchParams<{ reason?: string }>();
@@ -37,7 +38,9 @@ export function PlanScreen(): ReactNode {
       )}
       <PlanNotice />
       {!billing && (
-        <Banner message="Plans can't be bought here. They are sold through the App Store and Google Play, and work everywhere you sign in." />
+        <Banner
+          message={`Plans can't be bought here. One that was bought through ${STORES_HERE} works wherever you sign in.`}
+        />
       )}
       {billing && !isOnline && (
         <Banner icon="wifi-off" message="Connect to buy or restore a plan." />

@@ -1,10 +1,10 @@
 import type { Page, PageChanges } from "@fingerpost/rules/page";
 import { toast } from "@fingerpost/ui";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
-import { router } from "expo-router";
 
 import { useApi } from "../../lib/api";
 import { usePageSync } from "../../lib/edits/use-page";
+import { goToPages } from "../../lib/go-back";
 import { useDropFromPages } from "../pages/queries";
 
 type Setting = Pick<PageChanges, "slug" | "timeZone">;
@@ -45,7 +45,7 @@ export function usePartWith(
     mutationFn: () => api[call]({ params: { id } }),
     onSuccess: () => {
       dropFromPages(id);
-      router.dismissTo("/");
+      goToPages();
       toast(PARTED[call]);
       return sync.forget();
     },

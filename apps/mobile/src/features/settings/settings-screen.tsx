@@ -5,6 +5,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { usePage } from "../../lib/edits/use-page";
+import { goToPages } from "../../lib/go-back";
 import { usePageId } from "../../lib/page-id";
 import { QueryView } from "../../lib/query-view";
 import { useUser } from "../../lib/session";
@@ -26,7 +27,7 @@ const TOOLS: { path: string; icon: IconName; title: string; subtitle: string }[]
 export function SettingsScreen(): ReactNode {
   const page = usePage(usePageId());
   return (
-    <Screen title="Settings" onBack={() => router.dismissTo("/")}>
+    <Screen title="Settings" onBack={goToPages}>
       <QueryView query={page} skeleton={<Skeleton shape="card" count={3} />}>
         {(loaded) => <PageSettings page={loaded} />}
       </QueryView>

@@ -5,7 +5,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 
-import { inputProps } from "../pages/input-props";
+import { inputProps } from "../../lib/input-props";
 import { SlugField } from "../pages/slug-field";
 import { slugRefusal } from "../pages/slug-refusal";
 import { useChangeSetting } from "./mutations";

@@ -6,6 +6,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { usePage } from "../../lib/edits/use-page";
+import { goToPages } from "../../lib/go-back";
 import { usePageId } from "../../lib/page-id";
 import { QueryView } from "../../lib/query-view";
 import { BlocksCard } from "./blocks-card";
@@ -58,7 +59,7 @@ export function StatsScreen(): ReactNode {
   return (
     <Screen
       title="Stats"
-      onBack={() => router.dismissTo("/")}
+      onBack={goToPages}
       banner={<RangePicker query={query} />}
       actions={page && query.data && <ExportButton slug={page.slug} stats={query.data} />}
     >

@@ -6,7 +6,7 @@ import { useController, useForm } from "react-hook-form";
 
 import { useApi } from "../../lib/api";
 import { errorMessage } from "../../lib/show-error";
-import { inputProps } from "../pages/input-props";
+import { inputProps } from "../../lib/input-props";
 import { useTeamChange } from "./queries";
 import { ROLE_WORDS } from "./roles";
 

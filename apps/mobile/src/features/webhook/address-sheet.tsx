@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
 
 import { errorMessage } from "../../lib/show-error";
-import { inputProps } from "../pages/input-props";
+import { inputProps } from "../../lib/input-props";
 import { useSaveWebhook } from "./queries";
 
 const resolver = zodResolver(webhookChoicesSchema);

@@ -1,4 +1,4 @@
-import { DURATION_MS, space } from "@fingerpost/ui";
+import { DURATION_MS, MAX_FONT_SCALE, space } from "@fingerpost/ui";
 import { useWindowDimensions } from "react-native";
 import { Easing } from "react-native-reanimated";
 
@@ -9,7 +9,6 @@ export const SLIDE = { duration: DURATION_MS.base, easing: Easing.out(Easing.cub
 export const SETTLE = { ...SLIDE, duration: DURATION_MS.quick };
 
 const TWO_LINES_PT = 40;
-const MAX_FONT_SCALE = 2;
 
 /** From the top of one row to the top of the next. All rows are alike, and grow with large type. */
 export function useRowPitch(): number {

@@ -28,5 +28,5 @@ export function ListMenu({ page, editor }: { page: Page; editor: Editor }): Reac
       onPress: () => editor.startPasting("end", ""),
     },
   ];
-  return <Menu open besidePreview title="Blocks" items={items} onRequestClose={editor.close} />;
+  return <Menu open title="Blocks" items={items} onRequestClose={editor.close} />;
 }

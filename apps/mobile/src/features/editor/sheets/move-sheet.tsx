@@ -67,7 +67,7 @@ export function MoveSheet(props: Props): ReactNode {
   }
 
   return (
-    <Sheet open besidePreview title={`Move ${nameOf(blocks)}`} onRequestClose={editor.close}>
+    <Sheet open title={`Move ${nameOf(blocks)}`} onRequestClose={editor.close}>
       <StepButtons {...props} />
       <TextField
         label="Position"

@@ -36,7 +36,7 @@ export function RowMenu({ page, block, editor }: Props): ReactNode {
   }
 
   return (
-    <Sheet open besidePreview title={blockTitle(block)} onRequestClose={close}>
+    <Sheet open title={blockTitle(block)} onRequestClose={close}>
       <StepButtons page={page} ids={ids} editor={editor} />
       <Group>
         <ListRow

@@ -26,7 +26,6 @@ export function UnsavedSheet({ page, onClose }: { page: Page; onClose(): void })
   return (
     <Sheet
       open
-      besidePreview
       title="Changes not saved"
       onRequestClose={onClose}
       footer={

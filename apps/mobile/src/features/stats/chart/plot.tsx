@@ -54,7 +54,7 @@ export function Plot({ days, series, moves = [], ...scrubbing }: Props): ReactNo
         <View style={[styles.picked, { width: slot, left: slot * scrubbing.index }]} />
         {skia && width > 0 ? <skia.SkiaBars layers={layers} /> : <PlainBars layers={layers} />}
         <MoveMarks dates={dates} moves={moves} />
-        <Scrubber {...scrubbing} width={width} count={days.length} />
+        <Scrubber {...scrubbing} count={days.length} />
       </View>
       <Row justify="between" aria-hidden>
         {AXIS_STOPS.flatMap((stop) => dates[Math.round(stop * (dates.length - 1))] ?? []).map(
