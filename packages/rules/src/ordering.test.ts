@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { type Destination, planMove, sameGap, sectionOf } from "./ordering";
+import { type Destination, landmarksFor, planMove, sameGap, sectionOf } from "./ordering";
 import { byPlace, placesAt } from "./places";
 
 /** One block a letter. Capitals are headings. */
@@ -125,4 +125,12 @@ describe("a gap chosen while the page changed", () => {
     expect(dropBelowB(moved(seen, "b", "bottom"))).toBe("aecdb");
     expect(dropBelowB(seen.filter((block) => block.id !== "b"))).toBe("aecd");
   });
+});
+
+it("puts a block under any heading, and a section above one", () => {
+  const blocks = pageOf("aBcDeFg");
+  const outcomes = (ids: string) =>
+    landmarksFor(blocks, [...ids]).map(({ index }) => lettersOf(moved(blocks, ids, index)));
+  expect(outcomes("e")).toEqual(["aBecDFg", "aBcDeFg", "aBcDFeg"]);
+  expect(outcomes("Fg")).toEqual(["aFgBcDe", "aBcFgDe"]);
 });

@@ -65,6 +65,21 @@ export function planMove(
   return { ids, index, places: placesAt(blocks, ids, index, random) };
 }
 
+/** The headings by which blocks can be put: a section goes above one, and anything else under it. */
+export function landmarksFor<Block extends Ordered>(
+  blocks: readonly Block[],
+  chosenIds: readonly string[],
+): { heading: Block; side: "above" | "under"; index: number }[] {
+  const chosen = new Set(chosenIds);
+  const isSection = blocks.find(({ id }) => chosen.has(id))?.type === "heading";
+  return blocks
+    .filter(({ id }) => !chosen.has(id))
+    .flatMap((heading, index) => {
+      if (heading.type !== "heading") return [];
+      return { heading, side: isSection ? "above" : "under", index: index + (isSection ? 0 : 1) };
+    });
+}
+
 /**
  * The index among the present blocks of a gap that was chosen among the `seen` ones. The page may
  * have changed meanwhile, so the gap is found again below its nearest neighbour that stayed put.

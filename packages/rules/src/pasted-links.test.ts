@@ -1,7 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
+import { blockTitle } from "./block-types";
 import { linkBlock } from "./blocks/link";
+import { pastedBlocks } from "./pasted-blocks";
 import { pastedLinks, suggestedTitle, withLineBreaks } from "./pasted-links";
 
 describe("a suggested title", () => {
@@ -92,7 +94,7 @@ describe("pasted lines", () => {
     );
     fc.assert(
       fc.property(fc.array(piece), (pieces) => {
-        for (const link of pastedLinks(pieces.join("")).links) {
+        for (const { heading: _heading, ...link } of pastedLinks(pieces.join("")).links) {
           expect(linkBlock.schema.parse(link)).toEqual(link);
         }
       }),
@@ -104,4 +106,32 @@ describe("pasted lines", () => {
 it("finds the lines of a list that a one-line field flattened", () => {
   const lines = "My shop - one.example/a\ntwo.example\n[Blog](https://three.example)\nfour.example";
   expect(withLineBreaks(lines.replaceAll("\n", " "))).toBe(lines);
+});
+
+describe("a list with headings", () => {
+  const { links, skipped } = pastedLinks(`
+    Breads:
+    Rye – example.com/rye
+    ## Cakes
+    example.com/recipes/plum-cake.html?ref=1
+    example.com/recipes/lemon_tart/
+    Elsewhere
+    My videos
+    youtube.com/@me`);
+  const titles = (page, withHeadings = true) =>
+    pastedBlocks(links, page, { withHeadings }).map(blockTitle).join(", ");
+
+  it("keeps them, and tells one site's bare addresses apart", () => {
+    expect(titles([])).toBe("Breads, Rye, Cakes, Plum cake, Lemon tart, Elsewhere, My videos");
+    expect(titles([], false)).toBe("Rye, Plum cake, Lemon tart, My videos");
+    expect(skipped).toEqual([]);
+  });
+
+  it("adds just the rest when it is pasted again, wherever it was cut off", () => {
+    const all = pastedBlocks(links, [], { withHeadings: true });
+    for (let fitted = 0; fitted <= all.length; fitted++) {
+      const rest = pastedBlocks(links, all.slice(0, fitted), { withHeadings: true });
+      expect(rest).toEqual(all.slice(fitted));
+    }
+  });
 });

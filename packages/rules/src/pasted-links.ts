@@ -6,6 +6,8 @@ import { shortUrl, urlSchema } from "./urls";
 export interface PastedLink {
   title: string;
   url: string;
+  /** A line just above that is no link's title. */
+  heading?: string;
 }
 
 const SHORT_HOSTS = new Map([
@@ -31,7 +33,7 @@ export function suggestedTitle(url: string): string {
 }
 
 const MAX_LINE_CHARACTERS = 2 * (MAX_TITLE_CHARACTERS + MAX_URL_CHARACTERS);
-const LIST_MARK = /^(?:[-*•·–]|\d{1,4}[.)])\s+/;
+const LIST_MARK = /^(?:[-*•·–]|#+|\d{1,4}[.)])\s+/;
 const MARKDOWN_LINK = /^\[(.*)\]\((\S+)\)$/;
 const FULL_ADDRESS = /https?:\/\/[^\s"<>]+/gi;
 const BARE_ADDRESS =
@@ -56,32 +58,64 @@ function partsOf(line: string): { addresses: string[]; words: string } {
   return { addresses: found.map(withoutPunctuation), words: found.length > 1 ? "" : words.trim() };
 }
 
+function readLine(line: string): { line: string; urls: string[]; title: string | undefined } {
+  const { addresses, words } = partsOf(line.length > MAX_LINE_CHARACTERS ? "" : line);
+  const urls = addresses.flatMap((address) => urlSchema.safeParse(address).data ?? []);
+  // A refused address, like "mailto:me@example.com", is nobody's title.
+  const isRefused = urls.length === 0 && /^\S+[:@]\S+$/.test(line);
+  return { line, urls, title: isRefused ? undefined : titleSchema.safeParse(words).data };
+}
+
+/** "Rye starter" for …/rye-starter.html. */
+function titleFromPath(url: string): string | undefined {
+  const name =
+    /[^/]\/(?:[^?#]*\/)?([\p{L}\p{M}\d_-]+)(?:\.\w+)?\/?(?:[?#]|$)/u.exec(url)?.[1] ?? "";
+  const words = name.replace(/[_-]+/g, " ").trim();
+  return titleSchema.safeParse(words.charAt(0).toUpperCase() + words.slice(1)).data;
+}
+
+/** Links without a title get their site's name, or their path's where that would repeat. */
+function withTitles(links: (Omit<PastedLink, "title"> & { title?: string })[]): PastedLink[] {
+  const sites = links.map(({ title, url }) => (title ? null : suggestedTitle(url)));
+  const uses = new Map<string | null, number>();
+  for (const site of sites) uses.set(site, (uses.get(site) ?? 0) + 1);
+  return links.map((link, index) => {
+    const site = sites[index] ?? "";
+    const own = uses.get(site) === 1 ? undefined : titleFromPath(link.url);
+    return { ...link, title: link.title ?? own ?? site };
+  });
+}
+
 /**
  * A link for each address in the text. Its title is the rest of its line, else the line above, else
  * the site's name. Lines that gave nothing come back in `skipped`, so none is lost unseen.
  */
 export function pastedLinks(text: string): { links: PastedLink[]; skipped: string[] } {
-  const links: PastedLink[] = [];
-  const skipped: string[] = [];
-  let wordsAbove = "";
+  const lines = cleanText(text)
+    .split("\n")
+    .map((typed) => typed.trim().replace(LIST_MARK, ""))
+    .filter(Boolean)
+    .map(readLine);
+  const unused = new Set(lines.filter(({ urls }) => urls.length === 0));
+  const isBare = (index: number): boolean => lines[index]?.urls.length === 1 && !lines[index].title;
 
-  for (const typed of cleanText(text).split("\n")) {
-    const line = typed.trim().replace(LIST_MARK, "");
-    if (line === "") continue;
-    const { addresses, words } = partsOf(line.length > MAX_LINE_CHARACTERS ? "" : line);
-    const urls = addresses.flatMap((address) => urlSchema.safeParse(address).data ?? []);
-    if (urls.length === 0) {
-      skipped.push(line);
-      // A refused address, like "mailto:me@example.com", is nobody's title.
-      wordsAbove = /^\S+[:@]\S+$/.test(line) ? "" : words;
-      continue;
-    }
-    const title = urls.length === 1 ? titleSchema.safeParse(words || wordsAbove).data : undefined;
-    if (title && !words) skipped.pop();
-    links.push(...urls.map((url) => ({ title: title ?? suggestedTitle(url), url })));
-    wordsAbove = "";
+  function takeWords(index: number): string | undefined {
+    const line = lines[index];
+    return line?.title && unused.delete(line) ? line.title : undefined;
   }
-  return { links, skipped };
+
+  const links = lines.flatMap(({ urls, title }, index) => {
+    if (urls.length === 0) return [];
+    // Words above several bare addresses name them all.
+    const above = isBare(index) && !isBare(index + 1) ? takeWords(index - 1) : undefined;
+    const heading = takeWords(index - (above ? 2 : 1));
+    return urls.map((url, nth) => ({
+      url,
+      title: title ?? above,
+      ...(heading && !nth && { heading }),
+    }));
+  });
+  return { links: withTitles(links), skipped: [...unused].map(({ line }) => line) };
 }
 
 /** A one-line field turns pasted line breaks into spaces. This puts one back after each address. */

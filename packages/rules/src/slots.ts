@@ -4,6 +4,7 @@ import { format } from "date-fns/format";
 import { isSameYear } from "date-fns/isSameYear";
 
 import { MINUTE_MS } from "./time";
+import { zoneName } from "./zone-names";
 
 export const HOLD_MINUTES = 10;
 
@@ -48,10 +49,6 @@ export function formatBookedTime(
   const zone = { in: tz(timeZone) };
   const times = `${format(slotStart, "EEE d MMM yyyy, HH:mm", zone)}–${format(slotEnd, "HH:mm", zone)}`;
   return `${times} (${zoneName(timeZone)})`;
-}
-
-export function zoneName(timeZone: string): string {
-  return timeZone.replace(/_/g, " ");
 }
 
 /** "45 min", "1 h", "1 h 30 min". */

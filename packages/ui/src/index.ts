@@ -36,6 +36,7 @@ export { TabBar } from "./layout/tab-bar";
 export { confirm } from "./overlays/confirm";
 export { Menu, type MenuItem } from "./overlays/menu";
 export { Sheet, SheetSeries } from "./overlays/sheet";
+export { useScrollSheetToEnd } from "./overlays/sheet-panel";
 export { toast } from "./overlays/toast";
 export { announce } from "./platform/announce";
 export { haptics } from "./platform/haptics";

@@ -1,3 +1,5 @@
+import { zoneName } from "@fingerpost/rules/zone-names";
+
 // One cached page serves everyone, in the page's own zone. This puts its slots in the visitor's.
 const visitorZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 
@@ -14,6 +16,6 @@ if (visitorZone) {
     else input.value = visitorZone;
   }
   for (const hint of document.querySelectorAll(".slots .hint")) {
-    hint.textContent = `(${visitorZone.replace(/_/g, " ")})`;
+    hint.textContent = `(${zoneName(visitorZone)})`;
   }
 }

@@ -2,13 +2,8 @@
 /** @jsxImportSource preact */
 import { bookingPrice } from "@fingerpost/rules/blocks/booking";
 import { formatMoney } from "@fingerpost/rules/money";
-import {
-  formatDuration,
-  formatSlot,
-  freeSlots,
-  HOLD_MINUTES,
-  zoneName,
-} from "@fingerpost/rules/slots";
+import { formatDuration, formatSlot, freeSlots, HOLD_MINUTES } from "@fingerpost/rules/slots";
+import { zoneName } from "@fingerpost/rules/zone-names";
 import type { VNode } from "preact";
 
 import { Checkout, CHECKOUT_NEEDS, controlOf } from "../parts/checkout";

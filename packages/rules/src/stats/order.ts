@@ -4,9 +4,13 @@ import type { Block } from "../page";
 export function orderByTaps(
   blocks: readonly Pick<Block, "id" | "type">[],
   figures: ReadonlyMap<string, { taps: number }>,
+  within: "page" | "sections",
 ): string[] | null {
-  const links = blocks.filter(({ type }) => type === "link").map(({ id }) => id);
-  const tapsOf = (id: string): number => figures.get(id)?.taps ?? 0;
-  const order = [...links].sort((a, b) => tapsOf(b) - tapsOf(a));
-  return order.every((id, index) => id === links[index]) ? null : order;
+  let section = 0;
+  const links = blocks.flatMap(({ id, type }) => {
+    if (type === "heading" && within === "sections") section += 1;
+    return type === "link" ? { id, section, taps: figures.get(id)?.taps ?? 0 } : [];
+  });
+  const order = [...links].sort((a, b) => a.section - b.section || b.taps - a.taps);
+  return order.every((link, index) => link === links[index]) ? null : order.map(({ id }) => id);
 }

@@ -100,6 +100,7 @@ it("tells the block that was moved from those that it shifted", () => {
 
 it("orders only links by taps, and keeps the order of equals", () => {
   const blocks = [..."ahbc"].map((id) => ({ id, type: id === "h" ? "heading" : "link" }));
-  expect(orderByTaps(blocks, new Map([["c", { taps: 2 }]]))).toEqual([..."cab"]);
-  expect(orderByTaps(blocks, new Map([["a", { taps: 2 }]]))).toBeNull();
+  expect(orderByTaps(blocks, new Map([["c", { taps: 2 }]]), "page")).toEqual([..."cab"]);
+  expect(orderByTaps(blocks, new Map([["c", { taps: 2 }]]), "sections")).toEqual([..."acb"]);
+  expect(orderByTaps(blocks, new Map([["a", { taps: 2 }]]), "page")).toBeNull();
 });

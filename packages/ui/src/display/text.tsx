@@ -12,6 +12,8 @@ type TextProps = Omit<NativeTextProps, "style" | "numberOfLines"> & {
   weight?: "regular" | "semibold" | "bold";
   align?: "start" | "center" | "end";
   lines?: number;
+  /** Sets the lines of a label closer together. */
+  tight?: boolean;
   grow?: boolean;
   mono?: boolean;
   /** Marks the text as a heading of this level for screen readers. */
@@ -27,6 +29,7 @@ export function Text({
   weight,
   align,
   lines,
+  tight,
   grow,
   mono,
   heading,
@@ -44,6 +47,7 @@ export function Text({
         grow ? styles.grow : styles.shrink,
         FIGURE.test(String(text.children)) && styles.tabular,
         weight && styles[weight],
+        tight && styles.tight,
         mono && styles.mono,
         align && styles[align],
         { color },
@@ -55,6 +59,7 @@ export function Text({
 const styles = StyleSheet.create({
   ...faces,
   tabular: { fontVariant: ["tabular-nums"] },
+  tight: { lineHeight: 18 },
   shrink: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
   grow: { flex: 1, minWidth: 0 },
   start: { textAlign: "left" },

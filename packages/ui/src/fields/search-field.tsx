@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { TextInput, View } from "react-native";
+import { Platform, TextInput, View } from "react-native";
 import { IconButton } from "../controls/icon-button";
 import { Icon } from "../display/icon";
 import { useTheme } from "../theme/theme";
@@ -30,6 +30,8 @@ export function SearchField({ label, ...input }: SearchFieldProps): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        // In a browser the focus stays, so that Tab goes on to the results.
+        blurOnSubmit={Platform.OS !== "web"}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={styles.input}

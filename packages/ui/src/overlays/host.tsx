@@ -1,7 +1,7 @@
 import { useEffect, useId, type ReactNode } from "react";
 import { ConfirmDialog } from "./confirm";
 import { useOverlays } from "./store";
-import { ToastHost } from "./toast";
+import { dismissToast, ToastHost } from "./toast";
 
 /** Draws toasts and questions while its sheet, or with none the app itself, is on top. */
 export function OverlayHost({ sheetId }: { sheetId?: string }): ReactNode {
@@ -18,6 +18,8 @@ export function OverlayHost({ sheetId }: { sheetId?: string }): ReactNode {
 export function SheetOverlayHost(): ReactNode {
   const sheetId = useId();
   useEffect(() => {
+    // It would cover the sheet's title, and its moment has passed.
+    dismissToast();
     useOverlays.setState(({ sheets }) => ({ sheets: [...sheets, sheetId] }));
     return () =>
       useOverlays.setState(({ sheets }) => ({ sheets: sheets.filter((id) => id !== sheetId) }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { createContext, use, useCallback, useRef, type ReactNode } from "react";
 import { Animated, KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -7,7 +7,7 @@ import { Text } from "../display/text";
 import { useIsKeyboardUp } from "../platform/use-is-keyboard-up";
 import { useIsWide } from "../platform/use-is-wide";
 import { makeStyles } from "../theme/theme";
-import { radius, space } from "../theme/tokens";
+import { DURATION_MS, radius, space } from "../theme/tokens";
 import { takeLostFocus } from "./lost-focus";
 import { useSheetMotion } from "./use-sheet-motion";
 
@@ -21,6 +21,13 @@ export type PanelProps = {
   children: ReactNode;
 };
 
+const ScrollToEnd = createContext(() => {});
+
+/** For the last fields of a sheet, which would otherwise open, or show a fault, below its edge. */
+export function useScrollSheetToEnd(): () => void {
+  return use(ScrollToEnd);
+}
+
 export function SheetPanel({
   title,
   onRequestClose,
@@ -33,6 +40,12 @@ export function SheetPanel({
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const { translateY, dragHandlers } = useSheetMotion(onRequestClose, isWide);
+  const body = useRef<ScrollView>(null);
+  // It waits for what was just added to be laid out.
+  const scrollToEnd = useCallback(
+    () => void setTimeout(() => body.current?.scrollToEnd(), DURATION_MS.quick),
+    [],
+  );
   const safeArea = {
     marginTop: insets.top + space.xl,
     paddingBottom: useIsKeyboardUp() ? 0 : insets.bottom,
@@ -64,8 +77,12 @@ export function SheetPanel({
           </View>
         </View>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-            {children}
+          <ScrollView
+            ref={body}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            <ScrollToEnd value={scrollToEnd}>{children}</ScrollToEnd>
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>

@@ -35,6 +35,10 @@ export function toast(message: string, options: Omit<Notice, "message"> = {}): v
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function dismissToast(): void {
+  useToast.setState({ notice: null });
+}
+
 const config: ToastConfig = {
   notice: ({ isVisible, props }) => isVisible && <ToastCard {...(props as Notice)} />,
 };

@@ -10,6 +10,7 @@ import { useApi } from "../../lib/api";
 import { useOnline } from "../../lib/online";
 import { useUser } from "../../lib/session";
 import { errorMessage } from "../../lib/show-error";
+import { useWayOut } from "../block-form/open-form";
 
 interface Subject {
   page: Page;
@@ -81,6 +82,7 @@ export function AssistField<Values extends FieldValues>({
   const [isOpen, setOpen] = useState(false);
   const [change, setChange] = useState<{ before: string; after: string }>();
   const refusal = featureRefusal(page.plan, "assist");
+  const seePlans = useWayOut("See plans", { pathname: "/plan", params: { reason: refusal } });
 
   function accept(text: string): void {
     setChange({ before: field.value, after: text });
@@ -116,6 +118,7 @@ export function AssistField<Values extends FieldValues>({
           message={isOwner ? refusal : askOwner(refusal, page.ownerEmail)}
         />
       )}
+      {isOpen && refusal && isOwner && <Button variant="secondary" size="sm" {...seePlans} />}
       {isOpen && !refusal && <Suggestions {...subject} onAccept={accept} />}
     </Stack>
   );

@@ -36,12 +36,15 @@ export function BlockForm({ page, type, values, block, index, ...on }: Props): R
   const faults = states.flatMap(({ errors }) => Object.keys(errors));
   const isGone = block && !page.blocks.some(({ id }) => id === block.id);
 
-  const save = form.handleSubmit((typed) =>
-    schedule.handleSubmit((times) => {
-      const content = { type, config: schema.parse(typed) } as BlockContent;
-      on.onSave({ ...content, ...scheduleOf(times) });
-    })(),
-  );
+  function save(then?: () => void): void {
+    void form.handleSubmit((typed) =>
+      schedule.handleSubmit((times) => {
+        const content = { type, config: schema.parse(typed) } as BlockContent;
+        on.onSave({ ...content, ...scheduleOf(times) });
+        then?.();
+      })(),
+    )();
+  }
 
   return (
     <FormSheet
@@ -49,7 +52,7 @@ export function BlockForm({ page, type, values, block, index, ...on }: Props): R
       isDirty={states.map(({ isDirty }) => isDirty).includes(true)}
       problem={faults.length > 0 ? "Check the fields marked above." : undefined}
       previewOf={page.id}
-      onSave={() => void save()}
+      onSave={save}
       onClose={on.onClose}
       onBack={on.onBack}
     >

@@ -1,11 +1,9 @@
 import { DateTimeField, Row, Select, Stack, Switch, Text, TextField } from "@fingerpost/ui";
-import { type ComponentProps, createContext, type ReactNode, use } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { type Control, type FieldPath, type FieldValues, useController } from "react-hook-form";
 
 import { PictureField } from "../media/picture-field";
-
-/** Saves the form that a field is in. */
-export const SubmitContext = createContext<(() => void) | undefined>(undefined);
+import { useOpenForm } from "./open-form";
 
 type Controlled<Values extends FieldValues, Props> = {
   control: Control<Values>;
@@ -25,10 +23,10 @@ export function FormText<Values extends FieldValues>({
   ...props
 }: Controlled<Values, FormTextProps>): ReactNode {
   const { field, fieldState } = useController({ control, name });
-  const submit = use(SubmitContext);
+  const { save } = useOpenForm();
   return (
     <TextField
-      onSubmitEditing={props.multiline ? undefined : submit}
+      onSubmitEditing={props.multiline ? undefined : () => save()}
       {...props}
       ref={field.ref}
       value={field.value ?? ""}

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { DraftPreview } from "../preview/draft-preview";
-import { SubmitContext } from "./controlled-fields";
+import { OpenFormContext } from "./open-form";
 
 // In a shorter window the keyboard leaves room for the preview or a field, but not both.
 const PREVIEW_FROM_HEIGHT_PT = 750;
@@ -16,7 +16,7 @@ interface Props {
   problem?: string;
   /** The id of the page whose drafts show above the fields. */
   previewOf?: string;
-  onSave(): void;
+  onSave(then?: () => void): void;
   onClose(): void;
   onBack?: () => void;
   children: ReactNode;
@@ -54,7 +54,9 @@ export function FormSheet({
       }
     >
       {isTall && previewOf && <DraftPreview pageId={previewOf} />}
-      <SubmitContext value={onSave}>{children}</SubmitContext>
+      <OpenFormContext value={{ isDirty, save: onSave, close: onClose }}>
+        {children}
+      </OpenFormContext>
     </Sheet>
   );
 }

@@ -1,37 +1,62 @@
-import { type PastedLink, pastedLinks } from "@fingerpost/rules/pasted-links";
+import { type BlockContent, blockTitle } from "@fingerpost/rules/block-types";
+import type { Page } from "@fingerpost/rules/page";
+import { pastedBlocks } from "@fingerpost/rules/pasted-blocks";
+import { pastedLinks } from "@fingerpost/rules/pasted-links";
 import { countOf } from "@fingerpost/rules/text";
-import { shortUrl } from "@fingerpost/rules/urls";
-import { Banner, Button, Group, ListRow, TextField } from "@fingerpost/ui";
+import { Banner, Button, Checkbox, Group, ListRow, TextField } from "@fingerpost/ui";
 import { type ReactNode, useMemo, useState } from "react";
 
+import { kindOf } from "./block-kinds";
 import { FormSheet } from "./form-sheet";
 
-const SHOWN_LINKS = 20;
+const SHOWN_BLOCKS = 20;
 const SHOWN_SKIPPED_CHARACTERS = 200;
 
 interface Props {
+  page: Page;
   pasted: string;
   /** How many more blocks the page takes, and the limit that says so. */
   room: { blocks: number; limit: string };
-  onSave(links: PastedLink[]): void;
+  /** `unfinished` is the whole text, when some of it didn't fit. */
+  onSave(blocks: BlockContent[], unfinished: string | null): void;
   /** Given when a larger plan of the caller's own would make room. */
   onSeePlans?: () => void;
   onClose(): void;
 }
 
-export function LinkListForm({ pasted, room, onSave, onSeePlans, onClose }: Props): ReactNode {
+function countLinks(blocks: BlockContent[]): number {
+  return blocks.filter(({ type }) => type === "link").length;
+}
+
+export function LinkListForm({
+  page,
+  pasted,
+  room,
+  onSave,
+  onSeePlans,
+  onClose,
+}: Props): ReactNode {
   const [text, setText] = useState(pasted);
+  const [withHeadings, setWithHeadings] = useState(true);
   const [hasTried, setTried] = useState(false);
   const { links, skipped } = useMemo(() => pastedLinks(text), [text]);
-  const fitting = links.slice(0, room.blocks);
-  const unlisted = fitting.length - SHOWN_LINKS;
+  const wanted = pastedBlocks(links, page.blocks, { withHeadings });
+  const fitting = wanted.slice(0, room.blocks);
+  const counts = {
+    headings: links.filter(({ heading }) => heading).length,
+    present: links.length - countLinks(wanted),
+    fitting: countLinks(fitting),
+    left: countLinks(wanted.slice(room.blocks)),
+    unlisted: fitting.length - SHOWN_BLOCKS,
+  };
+  const save = (): void => onSave(fitting, counts.left > 0 ? text : null);
 
   return (
     <FormSheet
       title="Paste a list"
-      saveLabel={fitting.length > 0 ? `Add ${countOf(fitting.length, "link")}` : "Add links"}
+      saveLabel={counts.fitting > 0 ? `Add ${countOf(counts.fitting, "link")}` : "Add links"}
       isDirty={text.trim() !== ""}
-      onSave={() => (fitting.length > 0 ? onSave(fitting) : setTried(true))}
+      onSave={() => (fitting.length > 0 ? save() : setTried(true))}
       onClose={onClose}
     >
       <TextField
@@ -45,22 +70,34 @@ export function LinkListForm({ pasted, room, onSave, onSeePlans, onClose }: Prop
         value={text}
         onChangeText={setText}
       />
-      {fitting.length < links.length && (
+      {counts.headings > 0 && (
+        <Checkbox
+          label={`Add ${countOf(counts.headings, "heading")} too`}
+          checked={withHeadings}
+          onChange={setWithHeadings}
+        />
+      )}
+      {counts.left > 0 && (
         <Banner
           tone="warning"
-          title={`No room for the last ${countOf(links.length - fitting.length, "link")}`}
+          title={`No room for the last ${countOf(counts.left, "link")}`}
           message={room.limit}
         />
       )}
-      {fitting.length < links.length && onSeePlans && (
+      {counts.left > 0 && onSeePlans && (
         <Button
           label="Add what fits and see plans"
           icon="crown"
           variant="secondary"
           onPress={() => {
-            onSave(fitting);
+            save();
             onSeePlans();
           }}
+        />
+      )}
+      {counts.present > 0 && (
+        <Banner
+          message={`Skipping ${countOf(counts.present, "link")} that your page has already.`}
         />
       )}
       {skipped.length > 0 && links.length > 0 && (
@@ -69,13 +106,13 @@ export function LinkListForm({ pasted, room, onSave, onSeePlans, onClose }: Prop
           message={skipped.join(" · ").slice(0, SHOWN_SKIPPED_CHARACTERS)}
         />
       )}
-      {fitting.length > 0 && (
-        <Group footer={unlisted > 0 ? `And ${countOf(unlisted, "more link")}.` : undefined}>
-          {fitting.slice(0, SHOWN_LINKS).map(({ title, url }, line) => (
-            <ListRow key={line} icon="link" title={title} subtitle={shortUrl(url)} />
-          ))}
-        </Group>
-      )}
+      <Group footer={counts.unlisted > 0 ? `And ${counts.unlisted} more.` : undefined}>
+        {fitting.slice(0, SHOWN_BLOCKS).map((block, line) => {
+          const { icon, summary } = kindOf(block.type);
+          const subtitle = summary(block.config, page);
+          return <ListRow key={line} icon={icon} title={blockTitle(block)} subtitle={subtitle} />;
+        })}
+      </Group>
     </FormSheet>
   );
 }

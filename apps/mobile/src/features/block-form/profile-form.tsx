@@ -20,18 +20,24 @@ interface Props {
 export function ProfileForm({ page, onSave, onClose }: Props): ReactNode {
   const [opened] = useState({ title: page.title, bio: page.bio, avatarUrl: page.avatarUrl });
   const form = useForm({ resolver: zodResolver(profileSchema), defaultValues: opened });
-  const save = form.handleSubmit((profile) => onSave(changedKeys(opened, profile)));
   useProfileDraft(
     page.id,
     passingValues(profileSchema, useWatch({ control: form.control }), opened),
   );
+
+  function save(then?: () => void): void {
+    void form.handleSubmit((profile) => {
+      onSave(changedKeys(opened, profile));
+      then?.();
+    })();
+  }
 
   return (
     <FormSheet
       title="Edit profile"
       isDirty={form.formState.isDirty}
       previewOf={page.id}
-      onSave={() => void save()}
+      onSave={save}
       onClose={onClose}
     >
       <FormPicture control={form.control} name="avatarUrl" label="Photo" shape="round" />

@@ -1,7 +1,8 @@
 import { type Block, type BlockChanges, blockChangesSchema } from "@fingerpost/rules/page";
-import { Button, Stack, Text } from "@fingerpost/ui";
+import { zoneName } from "@fingerpost/rules/zone-names";
+import { Button, Stack, Text, useScrollSheetToEnd } from "@fingerpost/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 
 import { FormDateTime } from "./controlled-fields";
@@ -28,13 +29,23 @@ interface Props {
 
 export function ScheduleFields({ form, timeZone }: Props): ReactNode {
   const [isOpen, setOpen] = useState(() => form.getValues(["showFrom", "showUntil"]).some(Boolean));
+  const scrollToEnd = useScrollSheetToEnd();
+  const { errors, submitCount } = form.formState;
+  const refusedTries = errors.showUntil ? submitCount + 1 : 0;
+  useEffect(() => {
+    if (refusedTries > 0) scrollToEnd();
+  }, [refusedTries, scrollToEnd]);
+
   if (!isOpen) {
     return (
       <Button
         label="Schedule"
         icon="calendar-clock"
         variant="secondary"
-        onPress={() => setOpen(true)}
+        onPress={() => {
+          setOpen(true);
+          scrollToEnd();
+        }}
       />
     );
   }
@@ -44,7 +55,7 @@ export function ScheduleFields({ form, timeZone }: Props): ReactNode {
       <FormDateTime {...shared} name="showFrom" label="Show from" alsoChecks="showUntil" />
       <FormDateTime {...shared} name="showUntil" label="Show until" />
       <Text variant="caption" tone="muted">
-        In the page's time zone, {timeZone.replaceAll("_", " ")}. Leave one empty for no limit.
+        In the page's time zone, {zoneName(timeZone)}. Leave one empty for no limit.
       </Text>
     </Stack>
   );

@@ -13,7 +13,7 @@ import { STATUSES } from "../pages/page-identity";
 import { History } from "./history";
 import { SavingSpinner, SyncBanners } from "./sync-notices";
 import { isLong, SearchButton } from "./search-button";
-import type { Editor } from "./use-editor";
+import type { Editor } from "./editor";
 import { useIsCramped } from "./use-is-cramped";
 import { usePublish } from "./use-publish";
 import { describeSync } from "./wording";
@@ -66,7 +66,16 @@ export function EditorFrame({ page, editor, banner, footer, children }: Props): 
       actions={
         <>
           {status.activity === "saving" && <SavingSpinner />}
-          {isWide && isLong(page) && <SearchButton editor={editor} />}
+          {isWide && isLong(page) && (
+            <>
+              <IconButton
+                icon="plus"
+                label="Add a block"
+                onPress={() => editor.startAdding("end")}
+              />
+              <SearchButton editor={editor} />
+            </>
+          )}
           <History pageId={page.id} />
           {mayManage && <OwnerActions page={page} />}
         </>

@@ -3,31 +3,34 @@ import { pastedLinks } from "@fingerpost/rules/pasted-links";
 import { Screen, SheetSeries, Skeleton, useIsWide } from "@fingerpost/ui";
 import { type ReactNode, useMemo, useRef } from "react";
 
-import { usePage, usePageSync } from "../../lib/edits/use-page";
+import { usePage } from "../../lib/edits/use-page";
 import { goToPages } from "../../lib/go-back";
 import { usePageId } from "../../lib/page-id";
 import { QueryView } from "../../lib/query-view";
+import type { BlockListHandle } from "./editor";
 import { EditorFrame } from "./editor-frame";
 import { PhoneFooter, SelectionBar } from "./footers";
-import { ListHeader, NoBlocks, SearchBar } from "./list-header";
+import { useHistory } from "./history";
+import { KeptPaste, ListHeader, NoBlocks, SearchBar } from "./list-header";
 import { BlockList } from "./list/block-list";
 import { rowActionsOf } from "./list/row-actions";
 import { useRowLooks } from "./row-look";
-import { matching } from "./search";
 import { OpenSheet } from "./sheets/open-sheet";
-import { type BlockListHandle, useEditor } from "./use-editor";
+import { listOf, useEditor } from "./use-editor";
 import { useFormAddress } from "./use-form-address";
 import { type Shortcuts, useShortcuts } from "./use-shortcuts";
 
 function PageEditor({ page }: { page: Page }): ReactNode {
   const isWide = useIsWide();
   const list = useRef<BlockListHandle>(null);
-  const { undo, redo } = usePageSync(page.id);
-  const { editor, sheet, selected, query } = useEditor(page.id, list);
+  const { undo, redo } = useHistory(page.id);
+  const { editor, sheet, selected, query, tucked, keptPaste } = useEditor(page.id, list);
   const rowActions = useMemo(() => rowActionsOf(editor), [editor]);
-  const blocks = useMemo(() => matching(page.blocks, query ?? ""), [page.blocks, query]);
-  const isFiltered = blocks !== page.blocks;
-  const lookOf = useRowLooks(page, { numbered: isFiltered });
+  const listed = useMemo(
+    () => listOf(page.blocks, { query, tucked }),
+    [page.blocks, query, tucked],
+  );
+  const lookOf = useRowLooks(page, listed);
 
   const shortcuts: Shortcuts = {
     undo,
@@ -49,10 +52,16 @@ function PageEditor({ page }: { page: Page }): ReactNode {
     <EditorFrame
       page={page}
       editor={editor}
-      banner={query !== null && <SearchBar query={query} editor={editor} />}
+      banner={
+        query === null ? (
+          <KeptPaste text={keptPaste} editor={editor} />
+        ) : (
+          <SearchBar query={query} editor={editor} />
+        )
+      }
       footer={
         selected ? (
-          <SelectionBar page={page} listed={blocks} selected={selected} editor={editor} />
+          <SelectionBar page={page} listed={listed} selected={selected} editor={editor} />
         ) : (
           !isWide && query === null && <PhoneFooter page={page} editor={editor} />
         )
@@ -60,11 +69,11 @@ function PageEditor({ page }: { page: Page }): ReactNode {
     >
       <BlockList
         ref={list}
-        blocks={blocks}
+        blocks={listed.rows}
         query={query}
         lookOf={lookOf}
         selected={selected}
-        canDrag={!isFiltered}
+        canDrag={!listed.isFiltered}
         actions={rowActions}
         header={query === null && <ListHeader page={page} editor={editor} />}
         empty={<NoBlocks query={query} />}

@@ -1,11 +1,12 @@
-import type { Block, Page } from "@fingerpost/rules/page";
+import { blocksOfRows } from "@fingerpost/rules/folding";
+import type { Page } from "@fingerpost/rules/page";
 import { Button, type IconName, Row, Text } from "@fingerpost/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { offerUndo, speak } from "./feedback";
 import { isLong, SearchButton } from "./search-button";
-import type { Editor } from "./use-editor";
+import type { Editor, Listed } from "./editor";
 import { useIsCramped } from "./use-is-cramped";
 
 export function PhoneFooter({ page, editor }: { page: Page; editor: Editor }): ReactNode {
@@ -32,8 +33,7 @@ export function PhoneFooter({ page, editor }: { page: Page; editor: Editor }): R
 
 interface SelectionProps {
   page: Page;
-  /** The rows in the list, which a search may have narrowed. */
-  listed: Block[];
+  listed: Listed;
   selected: ReadonlySet<string>;
   editor: Editor;
 }
@@ -41,7 +41,11 @@ interface SelectionProps {
 export function SelectionBar({ page, listed, selected, editor }: SelectionProps): ReactNode {
   const blocks = page.blocks.filter(({ id }) => selected.has(id));
   const ids = blocks.map(({ id }) => id);
-  const hasAll = ids.length > 0 && listed.every(({ id }) => selected.has(id));
+  const listedIds = blocksOfRows(
+    listed,
+    listed.rows.map(({ id }) => id),
+  );
+  const hasAll = ids.length > 0 && listedIds.every((id) => selected.has(id));
   const areHidden = ids.length > 0 && blocks.every(({ hidden }) => hidden);
   const isCramped = useIsCramped();
   const withIcon = (icon: IconName) =>
@@ -67,7 +71,7 @@ export function SelectionBar({ page, listed, selected, editor }: SelectionProps)
           size="sm"
           variant="quiet"
           label={hasAll ? "Select none" : "Select all"}
-          onPress={() => editor.select(hasAll ? [] : [...ids, ...listed.map(({ id }) => id)])}
+          onPress={() => editor.select(hasAll ? [] : [...ids, ...listedIds])}
         />
         <Button size="sm" variant="quiet" label="Done" onPress={() => editor.select(null)} />
       </Row>

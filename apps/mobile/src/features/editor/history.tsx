@@ -1,10 +1,22 @@
-import { IconButton, useIsWide } from "@fingerpost/ui";
+import { IconButton, toast, useIsWide } from "@fingerpost/ui";
 import type { ReactNode } from "react";
 
 import { usePageSync, useSyncStatus } from "../../lib/edits/use-page";
+import { describeOutcome } from "./wording";
+
+/** Undo and redo say what they changed, since that may be out of sight or on another tab. */
+export function useHistory(pageId: string): Record<"undo" | "redo", () => void> {
+  const sync = usePageSync(pageId);
+  const telling = (name: string, travel: typeof sync.undo) => (): void => {
+    const { page } = sync.store.getState();
+    const outcome = page && describeOutcome(travel(), page);
+    if (outcome) toast(`${name} ${outcome}`);
+  };
+  return { undo: telling("Undo", sync.undo), redo: telling("Redo", sync.redo) };
+}
 
 export function History({ pageId }: { pageId: string }): ReactNode {
-  const { undo, redo } = usePageSync(pageId);
+  const { undo, redo } = useHistory(pageId);
   const { canUndo, canRedo } = useSyncStatus(pageId);
   const isWide = useIsWide();
   const redoButton = (

@@ -1,6 +1,7 @@
 import type { Page } from "@fingerpost/rules/page";
 import { countOf } from "@fingerpost/rules/text";
 import {
+  Banner,
   Button,
   EmptyState,
   IconButton,
@@ -15,7 +16,7 @@ import type { ReactNode } from "react";
 import { ChecklistCard } from "../checklist/checklist-card";
 import { ProfileCard } from "./profile-card";
 import { isLong, SearchButton } from "./search-button";
-import type { Editor } from "./use-editor";
+import type { Editor } from "./editor";
 import { usePublish } from "./use-publish";
 
 /** All that scrolls away above the first row. */
@@ -64,6 +65,18 @@ export function SearchBar({ query, editor }: { query: string; editor: Editor }):
       </Stack>
       <Button size="sm" variant="quiet" label="Cancel" onPress={() => editor.search(null)} />
     </Row>
+  );
+}
+
+export function KeptPaste({ text, editor }: { text: string | null; editor: Editor }): ReactNode {
+  if (text === null) return null;
+  return (
+    <Banner
+      icon="clipboard-paste"
+      message="Some links didn't fit."
+      action={{ label: "Add the rest", onPress: () => editor.startPasting("end", text) }}
+      onDismiss={() => editor.keepPaste(null)}
+    />
   );
 }
 

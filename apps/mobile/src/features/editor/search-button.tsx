@@ -2,7 +2,7 @@ import type { Page } from "@fingerpost/rules/page";
 import { IconButton } from "@fingerpost/ui";
 import type { ReactNode } from "react";
 
-import type { Editor } from "./use-editor";
+import type { Editor } from "./editor";
 
 const LONG_PAGE_BLOCKS = 20;
 

@@ -1,61 +1,120 @@
 import type { BlockType } from "@fingerpost/rules/block-types";
+import {
+  blocksOfRows,
+  foldedList,
+  type Tucked,
+  withFolded,
+  withUnfolded,
+} from "@fingerpost/rules/folding";
 import type { Block } from "@fingerpost/rules/page";
 import { type RefObject, useMemo, useState } from "react";
-import type { FieldValues } from "react-hook-form";
+import { createStore, type StoreApi, useStore } from "zustand";
 
+import type { PageSync } from "../../lib/edits/page-sync";
 import { usePageSync } from "../../lib/edits/use-page";
 import { useUser } from "../../lib/session";
 import { showError } from "../../lib/show-error";
-import type { Preset } from "../block-form/block-kind";
 import { kindOf } from "../block-form/block-kinds";
-import { BlockEdits, type Spot } from "./block-edits";
+import { BlockEdits } from "./block-edits";
+import type { BlockListHandle, Editor, EditorSheet, Listed } from "./editor";
 import { refusalToAdd } from "./room";
-
-export type AddingStep =
-  | { name: "picker"; spot: Spot }
-  | { name: "presets"; spot: Spot; type: BlockType; presets: Preset<FieldValues>[] }
-  | { name: "newBlock"; spot: Spot; type: BlockType; values: FieldValues }
-  | { name: "linkList"; spot: Spot; pasted: string };
-
-export type EditorSheet =
-  | AddingStep
-  | { name: "block" | "rowMenu"; block: Block }
-  | { name: "move"; ids: string[] }
-  | { name: "profile" | "listMenu" | "unsaved" };
-
-export interface BlockListHandle {
-  /** Scrolls no further than it takes to show that row. */
-  reveal(id: string): void;
-}
-
-/** What the Editor's parts can do. It lasts as long as the screen. */
-export interface Editor {
-  edits: BlockEdits;
-  open(sheet: EditorSheet): void;
-  close(): void;
-  /** Null ends selecting. */
-  select(ids: readonly string[] | null): void;
-  toggleSelected(id: string): void;
-  /** Null ends searching. */
-  search(query: string | null): void;
-  reveal(id: string | undefined): void;
-  /** Says why not, when there is no room. */
-  hasRoomFor(type?: BlockType): boolean;
-  /** Opens the picker, or with a type its form. */
-  startAdding(spot: Spot, type?: BlockType): void;
-  startPasting(spot: Spot, pasted: string): void;
-}
+import { matching } from "./search";
 
 interface EditorState {
   sheet: EditorSheet | null;
   selected: ReadonlySet<string> | null;
   query: string | null;
+  tucked: Tucked;
+  keptPaste: string | null;
 }
 
-function toggled(ids: ReadonlySet<string> | null, id: string): ReadonlySet<string> {
-  const next = new Set(ids);
-  if (!next.delete(id)) next.add(id);
-  return next;
+const UNFOLDED: Tucked = new Map();
+const AT_REST = { sheet: null, selected: null, query: null, tucked: UNFOLDED, keptPaste: null };
+
+/** A search looks inside folded sections too. */
+export function listOf(
+  blocks: Block[],
+  { query, tucked }: Pick<EditorState, "query" | "tucked">,
+): Listed {
+  const found = matching(blocks, query ?? "");
+  const isFiltered = found !== blocks;
+  return { ...foldedList(found, isFiltered ? UNFOLDED : tucked), isFiltered };
+}
+
+function createEditor(
+  sync: PageSync,
+  userId: string,
+  list: RefObject<BlockListHandle | null>,
+  { getState, setState }: StoreApi<EditorState>,
+): Editor {
+  const edits = new BlockEdits(sync);
+  const open = (sheet: EditorSheet | null): void => setState({ sheet });
+  const select: Editor["select"] = (ids) => setState({ selected: ids && new Set(ids) });
+  const selectedIds = (): string[] => [...(getState().selected ?? [])];
+  const listed = (): Listed => listOf(edits.blocks, getState());
+
+  function setFolded(headingIds: string[], isFolded: boolean): void {
+    setState(({ tucked }) => ({
+      tucked: isFolded
+        ? withFolded(tucked, edits.blocks, headingIds)
+        : withUnfolded(tucked, headingIds),
+    }));
+  }
+
+  function hasRoomFor(type?: BlockType): boolean {
+    const { page } = sync.store.getState();
+    const refusal = page && refusalToAdd(page, userId, type);
+    if (!refusal) return true;
+    open(null);
+    showError(refusal);
+    return false;
+  }
+
+  return {
+    edits,
+    open,
+    close: () => open(null),
+    select,
+    toggleSelected(rowId) {
+      const [before, ids] = [selectedIds(), blocksOfRows(listed(), [rowId])];
+      select(
+        before.includes(rowId) ? before.filter((id) => !ids.includes(id)) : [...before, ...ids],
+      );
+    },
+    selectThrough(rowId) {
+      const rowIds = listed().rows.map(({ id }) => id);
+      const from =
+        selectedIds()
+          .filter((id) => rowIds.includes(id))
+          .at(-1) ?? rowId;
+      const ends = [rowIds.indexOf(from), rowIds.indexOf(rowId)];
+      const between = rowIds.slice(Math.min(...ends), Math.max(...ends) + 1);
+      select([...selectedIds(), ...blocksOfRows(listed(), between)]);
+    },
+    listed,
+    setFolded,
+    search: (query) => setState({ query }),
+    reveal(id) {
+      if (!id) return;
+      const heading = getState().tucked.get(id);
+      if (heading) setFolded([heading], false);
+      // By the next frame the list holds the edit that was just made.
+      requestAnimationFrame(() => list.current?.reveal(id));
+    },
+    hasRoomFor,
+    startAdding(spot, type) {
+      const { page } = sync.store.getState();
+      if (!page || !hasRoomFor(type)) return;
+      if (!type) return open({ name: "picker", spot });
+      const { start } = kindOf(type);
+      if (Array.isArray(start)) open({ name: "presets", spot, type, presets: start });
+      else open({ name: "newBlock", spot, type, values: start(page) });
+    },
+    startPasting(spot, pasted) {
+      if (hasRoomFor()) open({ name: "linkList", spot, pasted });
+    },
+    keepPaste: (keptPaste) => setState({ keptPaste }),
+  };
 }
 
 export function useEditor(
@@ -64,45 +123,10 @@ export function useEditor(
 ): EditorState & { editor: Editor } {
   const sync = usePageSync(pageId);
   const userId = useUser().id;
-  const [sheet, setSheet] = useState<EditorState["sheet"]>(null);
-  const [selected, setSelected] = useState<EditorState["selected"]>(null);
-  const [query, setQuery] = useState<EditorState["query"]>(null);
-
-  const editor = useMemo((): Editor => {
-    function hasRoomFor(type?: BlockType): boolean {
-      const { page } = sync.store.getState();
-      const refusal = page && refusalToAdd(page, userId, type);
-      if (!refusal) return true;
-      setSheet(null);
-      showError(refusal);
-      return false;
-    }
-
-    function startAdding(spot: Spot, type?: BlockType): void {
-      const { page } = sync.store.getState();
-      if (!page || !hasRoomFor(type)) return;
-      if (!type) return setSheet({ name: "picker", spot });
-      const { start } = kindOf(type);
-      if (Array.isArray(start)) setSheet({ name: "presets", spot, type, presets: start });
-      else setSheet({ name: "newBlock", spot, type, values: start(page) });
-    }
-
-    return {
-      edits: new BlockEdits(sync),
-      open: setSheet,
-      close: () => setSheet(null),
-      select: (ids) => setSelected(ids && new Set(ids)),
-      toggleSelected: (id) => setSelected((ids) => toggled(ids, id)),
-      search: setQuery,
-      // By the next frame the list holds the edit that was just made.
-      reveal: (id) => void requestAnimationFrame(() => id && list.current?.reveal(id)),
-      hasRoomFor,
-      startAdding,
-      startPasting(spot, pasted) {
-        if (hasRoomFor()) setSheet({ name: "linkList", spot, pasted });
-      },
-    };
-  }, [list, sync, userId]);
-
-  return { editor, sheet, selected, query };
+  const [store] = useState(() => createStore<EditorState>(() => AT_REST));
+  const editor = useMemo(
+    () => createEditor(sync, userId, list, store),
+    [sync, userId, list, store],
+  );
+  return { ...useStore(store), editor };
 }

@@ -3,7 +3,7 @@ import { toast } from "@fingerpost/ui";
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import { useEffect } from "react";
 
-import type { Editor } from "./use-editor";
+import type { Editor } from "./editor";
 
 /** Other screens open a form with `?block=`: a block's id, a type, `new` or `profile`. */
 export function useFormAddress({ edits, open, startAdding }: Editor): void {

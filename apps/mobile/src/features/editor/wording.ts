@@ -1,5 +1,5 @@
 import { type BlockContent, blockTitle } from "@fingerpost/rules/block-types";
-import type { Edit } from "@fingerpost/rules/edits";
+import { blockIdsOf, type Edit } from "@fingerpost/rules/edits";
 import type { Page } from "@fingerpost/rules/page";
 import { countOf } from "@fingerpost/rules/text";
 
@@ -31,6 +31,31 @@ export function describeEdit(edit: Edit, page: Page): string {
       return `${edit.changes.deleted ? "Delete" : "Change"} ${block ? nameOf([block]) : "a block"}`;
     }
   }
+}
+
+function verbFor(edit: Exclude<Edit, { kind: "changePage" }>): string {
+  if (edit.kind === "moveBlocks") return "moved";
+  if (edit.kind !== "changeBlock") return "brought back";
+  const { deleted, hidden } = edit.changes;
+  if (deleted) return "removed";
+  if (hidden === undefined) return "changed";
+  return hidden ? "hid" : "showed";
+}
+
+/** What one step of edits did to `page`: "removed “Shop”". */
+export function describeOutcome(edits: Edit[], page: Page): string | undefined {
+  const [first] = edits;
+  if (!first) return undefined;
+  if (first.kind === "changePage") {
+    return `changed the ${Object.keys(first.changes).join(" and ").replace("avatarUrl", "photo")}`;
+  }
+  const alike = edits.filter(({ kind }) => kind === first.kind);
+  const named = new Set(alike.flatMap(blockIdsOf));
+  const blocks =
+    "block" in first
+      ? alike.flatMap((edit) => ("block" in edit ? [edit.block] : []))
+      : page.blocks.filter(({ id }) => named.has(id));
+  return `${verbFor(first)} ${nameOf(blocks)}`;
 }
 
 export function describeSync(

@@ -30,16 +30,19 @@ export class History {
     return () => this.undo(step);
   }
 
-  undo(step = this.undoSteps.at(-1)): void {
-    if (!step || !this.undoSteps.includes(step)) return;
+  /** This and `redo` give the edits that they made. */
+  undo(step = this.undoSteps.at(-1)): Edit[] {
+    if (!step || !this.undoSteps.includes(step)) return [];
     this.undoSteps = this.undoSteps.filter((other) => other !== step);
     this.redoSteps.push(this.perform(step));
     this.onChange();
+    return step;
   }
 
-  redo(): void {
+  redo(): Edit[] {
     const step = this.redoSteps.pop();
     if (step) this.undoSteps.push(this.perform(step));
     this.onChange();
+    return step ?? [];
   }
 }

@@ -44,8 +44,8 @@ export class PageSync {
 
   /** Shows the edits at once, as one step to undo. Gives the function that undoes that step. */
   edit = (edits: Edit | Edit[]): (() => void) => this.history.record([edits].flat());
-  undo = (): void => this.history.undo();
-  redo = (): void => this.history.redo();
+  undo = (): Edit[] => this.history.undo();
+  redo = (): Edit[] => this.history.redo();
 
   /** Resolves once every edit has reached the server, and rejects when one can't just now. */
   drained = (): Promise<void> => this.replay.run();

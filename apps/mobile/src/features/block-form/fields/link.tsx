@@ -1,7 +1,7 @@
 import { linkBlock } from "@fingerpost/rules/blocks/link";
 import { pastedLinks, suggestedTitle, withLineBreaks } from "@fingerpost/rules/pasted-links";
 import { shortUrl, urlSchema } from "@fingerpost/rules/urls";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 
 import { AssistField } from "../../assist/assist-field";
 import { defineKind, type FieldsProps, type TypedConfig } from "../block-kind";
@@ -14,6 +14,7 @@ function LinkFields({
   onPasteList,
 }: FieldsProps<TypedConfig<"link">>): ReactNode {
   const before = useRef({ typed: "", suggestion: "" });
+  const [isSuggested, setSuggested] = useState(false);
 
   function followUrl(typed: string): void {
     const wasPasted = typed.length > before.current.typed.length + 1;
@@ -26,6 +27,7 @@ function LinkFields({
     if (title !== "" && title !== before.current.suggestion) return;
     const url = urlSchema.safeParse(typed).data;
     before.current.suggestion = url ? suggestedTitle(url) : "";
+    setSuggested(true);
     form.setValue("title", before.current.suggestion, {
       shouldDirty: true,
       shouldValidate: Boolean(url),
@@ -42,8 +44,17 @@ function LinkFields({
         placeholder="example.com/shop"
         autoFocus={isNew}
         onChangeText={followUrl}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("title")}
       />
-      <FormText control={form.control} name="title" label="Title" />
+      <FormText
+        control={form.control}
+        name="title"
+        label="Title"
+        selectTextOnFocus={isSuggested}
+        onChangeText={() => setSuggested(false)}
+      />
       <AssistField control={form.control} name="title" kind="titles" page={page} />
       <FormPicture control={form.control} name="imageUrl" label="Thumbnail" shape="square" />
     </>

@@ -1,29 +1,22 @@
 import type { Block } from "@fingerpost/rules/page";
-import { listPadding, useReducedMotion } from "@fingerpost/ui";
+import { listPadding } from "@fingerpost/ui";
 import { FlashList } from "@shopify/flash-list";
-import {
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useEffect,
-  useImperativeHandle,
-  useMemo,
-  useRef,
-} from "react";
+import { type ReactElement, type ReactNode, type Ref, useMemo, useRef } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import type { RowLook } from "../row-look";
-import type { BlockListHandle } from "../use-editor";
+import type { BlockListHandle } from "../editor";
 import { BlockRow } from "./block-row";
 import { CarriedCard, LandingPlace } from "./drag-layer";
-import { ROW_GAP_PT, useRowPitch, within } from "./geometry";
+import { ROW_GAP_PT, useRowPitch } from "./geometry";
 import type { RowActions } from "./row-actions";
 import { RowCard, type RowCardProps } from "./row-card";
 import { Slot, SlotsContext } from "./slot";
 import { useCarrying } from "./use-carrying";
 import { useDragGesture } from "./use-drag-gesture";
 import { useListFrame } from "./use-list-frame";
+import { useListScroll } from "./use-list-scroll";
 import { useBrowserList } from "./use-browser-list";
 
 // Or the list would scroll after whichever row was first on screen when that row is moved.
@@ -57,28 +50,18 @@ export function BlockList({
   const container = useRef<View>(null);
   const frame = useListFrame();
   const pitch = useRowPitch();
-  const isStill = useReducedMotion();
   const carrying = useCarrying({ blocks, selected, onDrop: actions.drop });
   const { rows, carried } = carrying;
   const { gesture, cardY, gap } = useDragGesture(frame, pitch, carrying, canDrag);
   const slots = useMemo(() => ({ rows, carried, gap, pitch }), [rows, carried, gap, pitch]);
   const onDrawn = useBrowserList(container, { rows, carried, actions });
 
-  useEffect(() => {
-    if (query) frame.list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [frame, query]);
+  const onMeasured = useListScroll(ref, frame, { rows, pitch, query });
 
-  useImperativeHandle(ref, () => ({
-    reveal(id) {
-      const index = rows.findIndex((row) => row.id === id);
-      const top = frame.rowsTop.get() + index * pitch;
-      const [from, height] = [frame.scrollY.get(), frame.height.get()];
-      const offset = within(from, top + pitch - height, top - ROW_GAP_PT);
-      if (index === -1 || offset === from) return;
-      const animated = !isStill && Math.abs(offset - from) < height;
-      frame.list.current?.scrollToOffset({ offset, animated });
-    },
-  }));
+  function measure(part: "height" | "rowsTop" | "contentHeight", points: number): void {
+    frame[part].set(points);
+    onMeasured();
+  }
 
   function cardOf(block: Block): Omit<RowCardProps, "actions"> {
     const isSelected = selected && selected.has(block.id);
@@ -91,7 +74,7 @@ export function BlockList({
         ref={container}
         testID="block-list"
         style={styles.container}
-        onLayout={({ nativeEvent }) => frame.height.set(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => measure("height", nativeEvent.layout.height)}
       >
         <SlotsContext value={slots}>
           <FlashList
@@ -101,7 +84,7 @@ export function BlockList({
             renderItem={({ item }) => <BlockRow {...cardOf(item)} actions={actions} />}
             CellRendererComponent={Slot}
             ListHeaderComponent={
-              <View onLayout={({ nativeEvent }) => frame.rowsTop.set(nativeEvent.layout.height)}>
+              <View onLayout={({ nativeEvent }) => measure("rowsTop", nativeEvent.layout.height)}>
                 {header}
                 {carried && <LandingPlace gap={gap} pitch={pitch} />}
               </View>
@@ -110,7 +93,7 @@ export function BlockList({
             contentContainerStyle={styles.content}
             maintainVisibleContentPosition={STAYS_PUT}
             keyboardShouldPersistTaps="handled"
-            onContentSizeChange={(_width, height) => frame.contentHeight.set(height)}
+            onContentSizeChange={(_width, height) => measure("contentHeight", height)}
             onCommitLayoutEffect={onDrawn}
           />
         </SlotsContext>

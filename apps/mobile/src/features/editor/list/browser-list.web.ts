@@ -1,4 +1,4 @@
-// What a list of recycled cells needs in a browser. Each part gives what to do after a draw.
+// What a list of recycled cells needs in a browser. A part may give what to do after a draw.
 
 import { STEPS } from "../steps";
 import { LIFTS_AFTER_PT } from "./geometry";
@@ -95,4 +95,14 @@ export function keepReadingOrder({ element, state, listening }: BrowserList): ()
     clearTimeout(restTimer);
     restTimer = setTimeout(sortCells, AT_REST_AFTER_MS);
   };
+}
+
+export function selectByShift({ element, state, listening }: BrowserList): void {
+  function onClick(event: MouseEvent): void {
+    const id = event.shiftKey && (event.target as Element).closest(ROW)?.id;
+    if (!id) return;
+    event.stopPropagation();
+    state().actions.selectThrough(id);
+  }
+  element.addEventListener("click", onClick, listening);
 }

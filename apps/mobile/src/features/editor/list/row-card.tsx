@@ -36,7 +36,8 @@ export interface RowCardProps extends RowLook {
 
 export function RowCard({ id, height, isSelected, actions, ...look }: RowCardProps): ReactNode {
   const styles = useStyles();
-  const { title, detail, icon, picture } = look;
+  const { title, detail, picture, isFolded } = look;
+  const icon = isFolded === null && look.icon;
   const toggle = (): void => actions?.toggleSelected(id);
 
   function onSpokenAction(name: string): void {
@@ -46,7 +47,14 @@ export function RowCard({ id, height, isSelected, actions, ...look }: RowCardPro
   }
 
   return (
-    <View style={[styles.card, isSelected && styles.selected, { height }]}>
+    <View
+      style={[
+        styles.card,
+        look.isHeading && styles.heading,
+        isSelected && styles.selected,
+        { height },
+      ]}
+    >
       <Tappable
         still
         testID="block-handle"
@@ -56,12 +64,21 @@ export function RowCard({ id, height, isSelected, actions, ...look }: RowCardPro
       >
         <Icon name="grip-vertical" tone="muted" />
       </Tappable>
+      {isFolded !== null && (
+        <Tappable
+          aria-label={`${isFolded ? "Unfold" : "Fold"} ${title}`}
+          onPress={() => actions?.setFolded(id, !isFolded)}
+          style={styles.fold}
+        >
+          <IconTile name={isFolded ? "chevron-right" : "chevron-down"} tone="accent" />
+        </Tappable>
+      )}
       <Tappable
         aria-label={`${title}, ${detail}`}
         accessibilityActions={SPOKEN_ACTIONS}
         onAccessibilityAction={({ nativeEvent }) => onSpokenAction(nativeEvent.actionName)}
         onPress={isSelected === null ? () => actions?.edit(id) : toggle}
-        onLongPress={toggle}
+        onLongPress={() => actions?.selectThrough(id)}
         style={styles.body}
       >
         {icon && picture && <RowPicture address={picture} icon={icon} />}
@@ -71,7 +88,8 @@ export function RowCard({ id, height, isSelected, actions, ...look }: RowCardPro
             testID="block-title"
             variant="label"
             tone={look.isShown ? "default" : "muted"}
-            lines={1}
+            lines={look.titleLines}
+            tight
           >
             {title}
           </Text>
@@ -82,11 +100,13 @@ export function RowCard({ id, height, isSelected, actions, ...look }: RowCardPro
       </Tappable>
       {isSelected === null ? (
         <>
-          <Switch
-            label={`Show ${title}`}
-            value={!look.isHidden}
-            onChange={(isOn) => actions?.setHidden(id, !isOn)}
-          />
+          {!isFolded && (
+            <Switch
+              label={`Show ${title}`}
+              value={!look.isHidden}
+              onChange={(isOn) => actions?.setHidden(id, !isOn)}
+            />
+          )}
           <IconButton
             icon="ellipsis-vertical"
             label={`More for ${title}`}
@@ -108,6 +128,13 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.border,
     borderRadius: radius.card,
     backgroundColor: colors.card,
+  },
+  heading: { backgroundColor: colors.recessed },
+  fold: {
+    width: TOUCH_PT + space.xs,
+    alignSelf: "stretch",
+    justifyContent: "center",
+    borderRadius: radius.small,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentWash },
   handle: {

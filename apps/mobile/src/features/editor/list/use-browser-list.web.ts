@@ -1,7 +1,7 @@
 import { type RefObject, useCallback, useEffect, useEffectEvent, useRef } from "react";
 import type { View } from "react-native";
 
-import { holdPointer, keepReadingOrder, moveByKeys } from "./browser-list.web";
+import { holdPointer, keepReadingOrder, moveByKeys, selectByShift } from "./browser-list.web";
 import type { ListState } from "./use-browser-list";
 
 export function useBrowserList(container: RefObject<View | null>, state: ListState): () => void {
@@ -15,6 +15,7 @@ export function useBrowserList(container: RefObject<View | null>, state: ListSta
       state: () => latest(),
       listening: { capture: true, signal: listening.signal },
     };
+    selectByShift(list);
     afterDrawing.current = [holdPointer(list), moveByKeys(list), keepReadingOrder(list)];
     return () => listening.abort();
   }, [container]);

@@ -8,7 +8,7 @@ import { BlockPicker, PresetPicker } from "../../block-form/block-picker";
 import { LinkListForm } from "../../block-form/link-list-form";
 import { indexOfSpot } from "../block-edits";
 import { roomOn } from "../room";
-import type { AddingStep, Editor } from "../use-editor";
+import type { AddingStep, Editor } from "../editor";
 import { nameOf } from "../wording";
 
 const ENDS = [
@@ -45,7 +45,14 @@ export function AddingSheet({ step, page, editor }: Props): ReactNode {
           onClose={close}
         >
           {typeof spot === "string" ? (
-            <Segmented label="Where to add it" options={ENDS} value={spot} onChange={startAdding} />
+            page.blocks.length > 0 && (
+              <Segmented
+                label="Where to add it"
+                options={ENDS}
+                value={spot}
+                onChange={startAdding}
+              />
+            )
           ) : (
             <Text tone="muted">Below {nameOf([spot.below])}</Text>
           )}
@@ -78,11 +85,15 @@ export function AddingSheet({ step, page, editor }: Props): ReactNode {
     case "linkList":
       return (
         <LinkListForm
+          page={page}
           pasted={step.pasted}
           room={roomOn(page)}
           // With the page now full, asking for room opens Plan.
           onSeePlans={mayUpgrade ? () => editor.hasRoomFor() : undefined}
-          onSave={(links) => add(links.map((config) => ({ type: "link", config })))}
+          onSave={(blocks, unfinished) => {
+            add(blocks);
+            editor.keepPaste(unfinished);
+          }}
           onClose={close}
         />
       );

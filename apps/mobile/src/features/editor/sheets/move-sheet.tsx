@@ -1,8 +1,10 @@
-import { type Destination, planMove } from "@fingerpost/rules/ordering";
+import { type Destination, landmarksFor, planMove } from "@fingerpost/rules/ordering";
 import type { Page } from "@fingerpost/rules/page";
 import {
   Button,
+  Group,
   Icon,
+  ListRow,
   makeStyles,
   radius,
   Row,
@@ -11,12 +13,13 @@ import {
   Tappable,
   Text,
   TextField,
+  useIsWide,
 } from "@fingerpost/ui";
 import { type ReactNode, useState } from "react";
 
 import { offerUndo } from "../feedback";
 import { STEPS } from "../steps";
-import type { Editor } from "../use-editor";
+import type { Editor } from "../editor";
 import { nameOf } from "../wording";
 
 interface Props {
@@ -55,6 +58,7 @@ export function StepButtons(props: Props): ReactNode {
 
 export function MoveSheet(props: Props): ReactNode {
   const { page, ids, editor } = props;
+  const isWide = useIsWide();
   const [typed, setTyped] = useState("");
   const [error, setError] = useState<string>();
   const blocks = editor.edits.find(ids);
@@ -71,6 +75,8 @@ export function MoveSheet(props: Props): ReactNode {
       <StepButtons {...props} />
       <TextField
         label="Position"
+        // On a phone the keyboard would cover the other ways to move.
+        autoFocus={isWide}
         hint={blocks[0] && `Now at ${blocks[0].position + 1} of ${count}.`}
         error={error}
         kind="number"
@@ -79,6 +85,17 @@ export function MoveSheet(props: Props): ReactNode {
         onSubmitEditing={moveToTyped}
       />
       <Button label="Move" onPress={moveToTyped} />
+      <Group title="Or by a heading">
+        {landmarksFor(page.blocks, ids).map(({ heading, side, index }) => (
+          <ListRow
+            key={heading.id}
+            title={`${side === "above" ? "Above" : "Under"} ${nameOf([heading])}`}
+            value={`No. ${index + 1}`}
+            trailing={null}
+            onPress={() => move(props, index)}
+          />
+        ))}
+      </Group>
     </Sheet>
   );
 }

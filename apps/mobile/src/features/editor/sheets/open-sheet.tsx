@@ -5,7 +5,7 @@ import { BlockForm } from "../../block-form/block-form";
 import { kindOf } from "../../block-form/block-kinds";
 import { ProfileForm } from "../../block-form/profile-form";
 import { offerUndo } from "../feedback";
-import type { Editor, EditorSheet } from "../use-editor";
+import type { Editor, EditorSheet } from "../editor";
 import { AddingSheet } from "./adding-sheet";
 import { ListMenu } from "./list-menu";
 import { MoveSheet } from "./move-sheet";

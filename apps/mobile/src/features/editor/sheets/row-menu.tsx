@@ -1,4 +1,5 @@
 import { blockTitle, isTappable } from "@fingerpost/rules/block-types";
+import { blocksOfRows } from "@fingerpost/rules/folding";
 import { sectionOf } from "@fingerpost/rules/ordering";
 import type { Block, Page } from "@fingerpost/rules/page";
 import { countOf } from "@fingerpost/rules/text";
@@ -7,7 +8,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 
 import { offerUndo } from "../feedback";
-import type { Editor } from "../use-editor";
+import type { Editor } from "../editor";
 import { StepButtons } from "./move-sheet";
 
 interface Props {
@@ -18,7 +19,8 @@ interface Props {
 
 export function RowMenu({ page, block, editor }: Props): ReactNode {
   const { edits, open, close } = editor;
-  const ids = [block.id];
+  const listed = editor.listed();
+  const ids = blocksOfRows(listed, [block.id]);
   const section = sectionOf(page.blocks, block.id);
   const hasSection = section.length > 1;
 
@@ -30,8 +32,13 @@ export function RowMenu({ page, block, editor }: Props): ReactNode {
     return { trailing: null, onPress };
   }
 
+  function showInList(): void {
+    editor.search(null);
+    editor.reveal(block.id);
+  }
+
   function duplicate(): void {
-    const [present = block] = edits.find(ids);
+    const [present = block] = edits.find([block.id]);
     if (editor.hasRoomFor(block.type)) editor.reveal(edits.duplicate(present)[0]);
   }
 
@@ -44,7 +51,7 @@ export function RowMenu({ page, block, editor }: Props): ReactNode {
           icon="list-ordered"
           onPress={() => open({ name: "move", ids })}
         />
-        {hasSection && (
+        {section.length > ids.length && (
           <ListRow
             title="Move section"
             subtitle={`With the ${countOf(section.length - 1, "block")} under this heading`}
@@ -57,6 +64,9 @@ export function RowMenu({ page, block, editor }: Props): ReactNode {
           icon="list-checks"
           {...closing(() => editor.select(section))}
         />
+        {listed.isFiltered && (
+          <ListRow title="Show in the list" icon="list" {...closing(showInList)} />
+        )}
       </Group>
       <Group>
         <ListRow
@@ -79,7 +89,7 @@ export function RowMenu({ page, block, editor }: Props): ReactNode {
         <ListRow title="Duplicate" icon="copy-plus" {...closing(duplicate)} />
         <ListRow
           danger
-          title="Delete"
+          title={ids.length > 1 ? "Delete section" : "Delete"}
           icon="trash-2"
           {...closing(() => offerUndo(edits.remove(ids)))}
         />

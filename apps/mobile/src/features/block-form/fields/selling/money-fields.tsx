@@ -1,11 +1,12 @@
 import { CURRENCIES, type Currency, CURRENCY_CODES } from "@fingerpost/rules/currencies";
 import type { Page } from "@fingerpost/rules/page";
-import { Banner, Row, Stack } from "@fingerpost/ui";
+import { Banner, Button, Row, Stack } from "@fingerpost/ui";
 import type { ReactNode } from "react";
 import type { Control, FieldPath } from "react-hook-form";
 
 import { useUser } from "../../../../lib/session";
 import { FormSelect, FormText } from "../../controlled-fields";
+import { useWayOut } from "../../open-form";
 
 const OPTIONS = CURRENCY_CODES.map((value) => ({
   value,
@@ -54,13 +55,18 @@ export function PriceFields<Values extends { price: string; currency: Currency }
 }
 
 export function PaymentsNotice({ page }: { page: Page }): ReactNode {
-  const who = useUser().id === page.ownerId ? "you connect" : "the page's owner connects";
+  const isOwner = useUser().id === page.ownerId;
+  const connect = useWayOut("Connect payments", "/payments");
   if (page.paymentsActive) return null;
+  const who = isOwner ? "you connect" : `${page.ownerEmail} connects`;
   return (
-    <Banner
-      tone="warning"
-      icon="wallet"
-      message={`Visitors see this once ${who} a Razorpay account, under Account → Payments.`}
-    />
+    <Stack gap="sm">
+      <Banner
+        tone="warning"
+        icon="wallet"
+        message={`Visitors see this once ${who} a Razorpay account.`}
+      />
+      {isOwner && <Button variant="secondary" size="sm" {...connect} />}
+    </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import type { Currency } from "@fingerpost/rules/currencies";
 import type { Page } from "@fingerpost/rules/page";
-import { formatSlot, weeklySlots, zoneName } from "@fingerpost/rules/slots";
+import { formatSlot, weeklySlots } from "@fingerpost/rules/slots";
+import { zoneName } from "@fingerpost/rules/zone-names";
 import { Button, Card, Chip, DateTimeField, Row, Select } from "@fingerpost/ui";
 import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
