@@ -36,7 +36,7 @@ it("shows a link's rate, and leads to its own screen", async () => {
 
 it("lets a screen reader step through the chart's days", async () => {
   await openStats(["view", "view", "tap"]);
-  const day = await screen.findByRole("slider", { name: "Day" });
+  const day = await screen.findByRole("adjustable", { name: "Day" });
   expect(day).toHaveAccessibilityValue({ text: "Today: 2 views, 1 tap" });
   fireEvent(day, "accessibilityAction", { nativeEvent: { actionName: "decrement" } });
   expect(day).toHaveAccessibilityValue({ text: /: 0 views, 0 taps$/ });

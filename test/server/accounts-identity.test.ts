@@ -32,6 +32,16 @@ describe.each(["google", "apple"] as const)("%s", (provider) => {
     ).toMatchObject({ user });
   });
 
+  test("signing in again refuses another identity, and makes no account for it", async () => {
+    const [email, other] = [newAddress(), newAddress()];
+    const { user } = sessionOf(await signInWith(provider, email));
+    const again = async (address: string) =>
+      visitor.signIn({ body: { ...(await proofFrom(provider, address)), userId: user.id } });
+    await expect(again(other)).rejects.toMatchObject({ status: 403, code: "other_account" });
+    expect(await databaseText(server)).not.toContain(other);
+    expect(await again(email)).toMatchObject({ user });
+  });
+
   test.each([
     ["another issuer", { iss: "https://issuer.example" }],
     ["another app", { aud: "someone-else" }],

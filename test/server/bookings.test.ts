@@ -306,3 +306,41 @@ test("bookings and their orders are paged", async () => {
     nextCursor: null,
   });
 });
+
+test("a booking's note reaches only those who are really booked", async () => {
+  const note = "Ring the green bell.";
+  const gets = async (shop, { receiptUrl }) => ({
+    receipt: (await (await fetch(receiptUrl)).text()).includes(note),
+    mail: JSON.stringify(await mail.sentTo(shop.email)).includes(note),
+  });
+  const free = await shopOf(booking({ note }));
+  expect(await free.html()).not.toContain(note);
+  expect(await gets(free, await free.book())).toEqual({ receipt: true, mail: true });
+
+  for (const mode of ["live", "test"] as const) {
+    const shop = await openShop(server, { mode, blocks: [booking({ ...PRICE, note })] });
+    const held = await shop.book();
+    expect(await gets(shop, held)).toEqual({ receipt: false, mail: false });
+    await pay(held);
+    expect(await gets(shop, held)).toEqual({ receipt: mode === "live", mail: mode === "live" });
+    await shop.api.cancelBooking({ params: { ...shop.params, bookingId: held.id } });
+    expect((await gets(shop, held)).receipt).toBe(false);
+  }
+});
+
+test("a cancellation withdraws the event from the visitor's calendar", async () => {
+  const shop = await shopOf(booking());
+  const { id } = await shop.book();
+  await shop.api.cancelBooking({ params: { ...shop.params, bookingId: id } });
+  const told = (await mail.sentTo(shop.email)).find(({ subject }) => subject.includes("Cancelled"));
+  expect(told.attachments[0].content).toMatch(
+    new RegExp(`UID:${id}\\s+STATUS:CANCELLED\\s+SEQUENCE:1`),
+  );
+});
+
+test("a booking from a page that showed another price is refused with the new one", async () => {
+  const shop = await shopOf(booking(PRICE));
+  expect(await shop.html()).toContain('name="shownPrice" value="₹199"');
+  await expect(shop.book({ shownPrice: "Free" })).rejects.toThrow("is now ₹199");
+  expect(await shop.book({ shownPrice: "₹199" })).toMatchObject({ status: "held" });
+});

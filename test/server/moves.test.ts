@@ -13,6 +13,8 @@ async function open() {
   const page = await makePage(api, { blocks: [..."ABCD"], published: true });
   const params = { id: page.id };
   return {
+    api,
+    params,
     page,
     ids: page.blocks.map(({ id }) => id),
     order: (order) => api.moveBlocks({ params, body: { order } }),
@@ -76,4 +78,30 @@ it("takes moves within a minute as one, and one that was undone as none", async 
   expect(await movesOf(ids[3])).toMatchObject([{ from: 3, to: 1 }]);
   await drag(ids[3], 3);
   expect(await movesOf(ids[3])).toEqual([]);
+});
+
+it("counts positions among the blocks that visitors see", async () => {
+  const { api, params, ids, drag, movesOf } = await open();
+  const change = (blockId, body) => api.changeBlock({ params: { ...params, blockId }, body });
+  await change(ids[0], { hidden: true });
+  await change(ids[1], { showFrom: new Date(Date.now() + DAY_MS).toISOString() });
+  await drag(ids[3], 2);
+  expect(await movesOf(ids[3])).toMatchObject([{ from: 1, to: 0 }]);
+});
+
+it("lists each moved block's latest move for the page, newest first", async () => {
+  const { api, params, page, ids, drag, movesOf } = await open();
+  for (const blockId of [ids[3], ids[2], ids[1], ids[3]]) {
+    await sendVisits(page, { views: 3, tappers: 1, blockId });
+    await drag(blockId, 0);
+    server.clock.advance(3 * DAY_MS);
+  }
+  await api.changeBlock({ params: { ...params, blockId: ids[1] }, body: { deleted: true } });
+  const listed = async (range) => (await api.listMoves({ params, query: { range } })).moves;
+
+  expect(await listed(30)).toEqual([
+    { ...(await movesOf(ids[3]))[0], blockId: ids[3], title: "D" },
+    { ...(await movesOf(ids[2]))[0], blockId: ids[2], title: "C" },
+  ]);
+  expect(await listed(7)).toMatchObject([{ title: "D" }]);
 });

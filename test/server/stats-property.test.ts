@@ -91,7 +91,10 @@ async function play(api, timeZone, steps) {
     } else if (step === "toggle") {
       await api.changeBlock({ params: { ...params, blockId }, body: { hidden: n % 3 === 0 } });
     } else if (step === "zone") {
-      await api.changePage({ params, body: { timeZone: ZONES[n % ZONES.length] } });
+      const zone = ZONES[n % ZONES.length];
+      await api.changePage({ params, body: { timeZone: zone } });
+      for (const event of Object.values(log).flat())
+        event.day = Math.min(event.day, dayNumber(zone));
     } else if (step === "wait") {
       now += WAITS_MINUTES[n % WAITS_MINUTES.length] * MINUTE_MS;
     }

@@ -9,7 +9,7 @@ import { checkedConfig, type Page } from "@fingerpost/rules/page";
 import { placeAfter } from "@fingerpost/rules/places";
 import { allowanceRefusal, featureRefusal } from "@fingerpost/rules/plans";
 import { editTime } from "@fingerpost/rules/stamps";
-import { NOTHING_TO_PUBLISH, visiblePage } from "@fingerpost/rules/visibility";
+import { publishRefusal } from "@fingerpost/rules/visibility";
 
 import { type Handlers, pageFor, type State } from "./core/state";
 
@@ -105,9 +105,8 @@ export const handlers: Handlers = {
 
   publishPage(request) {
     const now = new Date();
-    if (visiblePage(request.page, now).blocks.length === 0) {
-      throw new ApiError(400, "nothing_to_publish", NOTHING_TO_PUBLISH);
-    }
+    const refusal = publishRefusal(request.page, now);
+    if (refusal) throw new ApiError(400, "nothing_to_publish", refusal);
     const checklist = { ...request.page.checklist, published: true };
     return savePage(request, { status: "published", publishedAt: now.toISOString(), checklist });
   },

@@ -40,6 +40,7 @@ function statsOf(state: State, pageId: string, range: number) {
 export const handlers: Handlers = {
   countEvent: ({ state, body }) => void eventsOf(state).push(body),
   getStats: ({ state, params, query }) => statsOf(state, params.id, query.range),
+  listMoves: () => ({ moves: [] }),
   getBlockStats({ state, params, query }) {
     const { views, days, blocks } = statsOf(state, params.id, query.range);
     const previous = { taps: 0, clickThroughRate: 0, viewsWhileShown: 0, seenRate: 0 };

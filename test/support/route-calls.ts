@@ -152,6 +152,7 @@ const ENTRIES: Record<RouteName, Entry | Entry[]> = {
     foreignGets: OK,
   },
   getStats: { from: "editor" },
+  listMoves: { from: "editor" },
   getBlockStats: { from: "editor" },
   listContactForms: { from: "editor" },
   listContacts: {

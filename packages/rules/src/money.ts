@@ -21,6 +21,11 @@ function minorPerUnit(currency: Currency): number {
   return CURRENCIES[currency].isWhole ? 1 : 100;
 }
 
+/** 1299.5 for ₹1,299.50, as a spreadsheet adds it up. */
+export function majorUnits({ amountMinor, currency }: Money): number {
+  return amountMinor / minorPerUnit(currency);
+}
+
 /** "1,299.50", and "199" when there is no fraction. */
 export function formatAmount({ amountMinor, currency }: Money): string {
   const perUnit = minorPerUnit(currency);
@@ -33,6 +38,10 @@ export function formatAmount({ amountMinor, currency }: Money): string {
 
 export function formatMoney(money: Money): string {
   return (CURRENCIES[money.currency].symbol ?? `${money.currency}\u00A0`) + formatAmount(money);
+}
+
+export function formatPrice(price: Money | null): string {
+  return price ? formatMoney(price) : "Free";
 }
 
 /** Minor units, or why they can't be charged, in words that follow "Price" or "Amount". */

@@ -23,7 +23,7 @@ export type HiddenReason =
   | "ended"
   | "notYet";
 
-export const NOTHING_TO_PUBLISH = "Add a visible block first";
+const NOTHING_TO_PUBLISH = "Add a visible block first";
 
 function scheduleReason({ showFrom, showUntil }: Block, now: Date): HiddenReason | null {
   if (showUntil !== null && new Date(showUntil) <= now) return "ended";
@@ -50,6 +50,15 @@ export function hiddenReasons(page: PageContent, now: Date): Map<string, HiddenR
     if (reason) reasons.set(block.id, reason);
   });
   return reasons;
+}
+
+/** Why a page can't be published, or null when it can. */
+export function publishRefusal(page: PageContent, now: Date): string | null {
+  const reasons = [...hiddenReasons(page, now).values()];
+  if (reasons.length < page.blocks.length) return null;
+  return reasons.includes("paymentsInactive")
+    ? `${NOTHING_TO_PUBLISH}. Paid blocks show once payments are connected.`
+    : NOTHING_TO_PUBLISH;
 }
 
 /** The design with the defaults in place of any choice that the plan locks. */

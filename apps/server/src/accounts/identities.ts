@@ -80,6 +80,10 @@ export async function signInWithIdentity(
   const { email, subject } = identity;
 
   let user = await findLinkedUser(context, { provider, subject });
+  if (proof.userId && proof.userId !== user?.id) {
+    const message = `That isn't the ${PROVIDER_NAMES[provider]} account that you sign in with`;
+    throw new ApiError(403, "other_account", message);
+  }
   if (!user) {
     if (!email) {
       const message = `${PROVIDER_NAMES[provider]} has no confirmed address for you. Sign up with your e-mail instead.`;

@@ -5,7 +5,7 @@ import type { NewPage } from "@fingerpost/contract/routes/pages";
 import { pages } from "@fingerpost/database/schema/pages";
 import { DEFAULT_DESIGN } from "@fingerpost/rules/design/choices";
 import type { Page } from "@fingerpost/rules/page";
-import { NOTHING_TO_PUBLISH, visiblePage } from "@fingerpost/rules/visibility";
+import { publishRefusal } from "@fingerpost/rules/visibility";
 import { and, eq, ne } from "drizzle-orm";
 
 import type { Context } from "../context";
@@ -46,9 +46,8 @@ export async function publishPage(context: Context, member: Member): Promise<Pag
     if (row.takenDownAt) {
       throw new ApiError(403, "taken_down", "This page was taken down and can't be published");
     }
-    if (visiblePage(await pageFor(context, member, transaction), now).blocks.length === 0) {
-      throw new ApiError(400, "nothing_to_publish", NOTHING_TO_PUBLISH);
-    }
+    const refusal = publishRefusal(await pageFor(context, member, transaction), now);
+    if (refusal) throw new ApiError(400, "nothing_to_publish", refusal);
     if (row.status === "published") return;
     await raiseVersion(transaction, { pageId }, { status: "published", publishedAt: now });
   });

@@ -1,19 +1,23 @@
 import { blocks } from "@fingerpost/database/schema/pages";
 import { inOrder, type Move, movedBlocks } from "@fingerpost/rules/edits";
 import { editTime } from "@fingerpost/rules/stamps";
+import { hiddenReasons, type PageContent } from "@fingerpost/rules/visibility";
 import { and, eq, inArray, not, or, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import type { Member } from "../http/guard";
 import { recordMoves } from "../stats/record-moves";
-import { lockPage, raiseVersion } from "./versions";
+import { findPages } from "./load";
+import { blockFromRow } from "./rows";
+import { isChosen, lockPage, raiseVersion } from "./versions";
 
 function idsOf(rows: { id: string }[]): string[] {
   return rows.map(({ id }) => id);
 }
 
-function shownIds(rows: { id: string; hidden: boolean }[]): string[] {
-  return idsOf(rows.filter(({ hidden }) => !hidden));
+function shownIds(page: PageContent, now: Date): string[] {
+  const hidden = hiddenReasons(page, now);
+  return idsOf(page.blocks).filter((id) => !hidden.has(id));
 }
 
 /** Gives the page's block ids in their new order. */
@@ -28,37 +32,41 @@ export function moveBlocks(
   const isNamed = inArray(blocks.id, byList ? [] : Object.keys(move.places));
 
   return context.db.transaction(async (transaction) => {
-    const page = await lockPage(transaction, pageId);
+    await lockPage(transaction, pageId);
     const now = context.now();
-    const rows = await transaction
-      .select({
-        id: blocks.id,
-        place: blocks.place,
-        deleted: blocks.deleted,
-        hidden: blocks.hidden,
-        stamps: blocks.stamps,
-      })
+    const stored = await transaction
+      .select()
       .from(blocks)
       .where(and(eq(blocks.pageId, pageId), or(not(blocks.deleted), isNamed)));
+    const rows = stored.map(blockFromRow);
     const before = inOrder(rows);
     const moved = movedBlocks(rows, move, editTime(updatedAt, now, rows));
     if (moved.length === 0) return idsOf(before);
 
+    const written = moved.map(({ id, place, stamps, updatedAt: at }) => ({
+      id,
+      place,
+      stamps,
+      at,
+    }));
     await transaction.execute(sql`
-      update ${blocks} set place = moved.place, stamps = moved.stamps, updated_at = moved."updatedAt"
-      from jsonb_to_recordset(${JSON.stringify(moved)})
-        as moved(id uuid, place text, stamps jsonb, "updatedAt" timestamptz)
+      update ${blocks} set place = moved.place, stamps = moved.stamps, updated_at = moved.at
+      from jsonb_to_recordset(${JSON.stringify(written)})
+        as moved(id uuid, place text, stamps jsonb, at timestamptz)
       where ${blocks.id} = moved.id and ${inArray(blocks.id, idsOf(moved))}`);
     await raiseVersion(transaction, { pageId });
     const after = inOrder(before, moved);
-    await recordMoves(transaction, {
-      page,
-      now,
-      before: shownIds(before),
-      after: shownIds(after),
-      placed: idsOf(moved),
-      byList,
-    });
+    const [page] = await findPages(context, isChosen({ pageId }), transaction);
+    if (page && page.status !== "draft") {
+      await recordMoves(transaction, {
+        page,
+        now,
+        before: shownIds({ ...page, blocks: before }, now),
+        after: shownIds({ ...page, blocks: after }, now),
+        placed: idsOf(moved),
+        byList,
+      });
+    }
     return idsOf(after);
   });
 }

@@ -16,7 +16,7 @@ import { findLiveBlock } from "../pages/live-block";
 import { lockPage } from "../pages/versions";
 import { claimSlot, isHeldAt, isUpcomingAt, releaseBooking } from "./availability";
 import { confirmedMails } from "./mails";
-import { notOffered, openOrder } from "./orders";
+import { notOffered, openOrder, requireShownPrice } from "./orders";
 import { loadSale, newReceiptToken, receiptUrlOf } from "./sale";
 
 const MAX_UPCOMING_PER_EMAIL = 10;
@@ -58,12 +58,14 @@ export async function createBooking(context: Context, wanted: NewBooking): Promi
   }
 
   const price = bookingPrice(config);
+  requireShownPrice(wanted, price);
   const [id, receiptToken] = [randomUUID(), newReceiptToken()];
   const booking: BookingRow = {
     id,
     pageId: page.id,
     blockId,
     title: config.title,
+    note: config.note || null,
     slotStart: new Date(slotStart),
     slotEnd: new Date(slotEndOf(slotStart, config.durationMinutes)),
     name,

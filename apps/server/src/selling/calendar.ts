@@ -21,6 +21,7 @@ function folded(line: string): string {
 export function calendarFile(
   { pageTitle }: Sale,
   booking: BookingRow,
+  status: "CONFIRMED" | "CANCELLED",
 ): { filename: string; contentType: string; content: string } {
   const lines = [
     "BEGIN:VCALENDAR",
@@ -28,6 +29,9 @@ export function calendarFile(
     "PRODID:-//Fingerpost//Bookings//EN",
     "BEGIN:VEVENT",
     `UID:${booking.id}`,
+    `STATUS:${status}`,
+    // A higher number replaces the event that a calendar has.
+    `SEQUENCE:${status === "CANCELLED" ? 1 : 0}`,
     `DTSTAMP:${time(booking.createdAt)}`,
     `DTSTART:${time(booking.slotStart)}`,
     `DTEND:${time(booking.slotEnd)}`,

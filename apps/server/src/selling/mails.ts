@@ -3,7 +3,7 @@ import { formatMoney } from "@fingerpost/rules/money";
 import { formatBookedTime } from "@fingerpost/rules/slots";
 
 import { calendarFile } from "./calendar";
-import type { Sale } from "./sale";
+import { deliveryOf, type Sale } from "./sale";
 
 type Lines = (string | false | null | undefined)[];
 
@@ -47,23 +47,29 @@ function buyerOf({ booking, buyerEmail }: Sale): string {
   return booking ? `${booking.name} (${buyerEmail})` : buyerEmail;
 }
 
+function withCalendar(sale: Sale, status: "CONFIRMED" | "CANCELLED", mails: Mail[]): Mail[] {
+  const attachments = sale.booking && [calendarFile(sale, sale.booking, status)];
+  return mails.map((mail) => ({ ...mail, attachments }));
+}
+
 export function confirmedMails(sale: Sale): Mail[] {
   const { order, booking, pageTitle } = sale;
-  if (booking) {
-    return [
-      ...toBuyer(sale, ["Booked", `Your booking with ${pageTitle} is confirmed.`]),
-      ...toSeller(sale, ["New booking", `${pageTitle} has a booking from ${buyerOf(sale)}.`]),
-    ].map((mail) => ({ ...mail, attachments: [calendarFile(sale, booking)] }));
-  }
   // Anyone can pay a test order, so what it would deliver goes to the seller alone.
-  const { delivery, isTest } = order ?? {};
-  const withheld = isTest && delivery && `A real buyer would now get:\n${delivery}`;
+  const delivery = deliveryOf(sale);
+  const given = !order?.isTest && delivery;
+  const withheld = order?.isTest && delivery && `A real buyer would now get:\n${delivery}`;
+  if (booking) {
+    return withCalendar(sale, "CONFIRMED", [
+      ...toBuyer(sale, ["Booked", `Your booking with ${pageTitle} is confirmed.`, given]),
+      ...toSeller(sale, [
+        "New booking",
+        `${pageTitle} has a booking from ${buyerOf(sale)}.`,
+        withheld,
+      ]),
+    ]);
+  }
   return [
-    ...toBuyer(sale, [
-      "Receipt",
-      `Thank you. ${pageTitle} has received your payment.`,
-      !isTest && delivery,
-    ]),
+    ...toBuyer(sale, ["Receipt", `Thank you. ${pageTitle} has received your payment.`, given]),
     ...toSeller(sale, [
       "New payment",
       `${pageTitle} has a payment from ${buyerOf(sale)}.`,
@@ -72,22 +78,25 @@ export function confirmedMails(sale: Sale): Mail[] {
   ];
 }
 
-export function cancelledMails(sale: Sale): Mail[] {
-  return toBuyer(sale, [
-    "Cancelled",
-    `${sale.pageTitle} has cancelled your booking.`,
-    sale.order && "Your payment is being refunded in full.",
-  ]);
+export function cancelledMails(
+  sale: Sale,
+  refund = "Your payment is being refunded in full.",
+): Mail[] {
+  const opening = `${sale.pageTitle} has cancelled your booking.`;
+  return withCalendar(
+    sale,
+    "CANCELLED",
+    toBuyer(sale, ["Cancelled", opening, sale.order && refund]),
+  );
 }
 
 /** For a paid booking that is cancelled when there are no working keys to refund it with. */
 export function refundByHandMails(sale: Sale): Mail[] {
   return [
-    ...toBuyer(sale, [
-      "Cancelled",
-      `${sale.pageTitle} has cancelled your booking.`,
+    ...cancelledMails(
+      sale,
       "Your payment has not been refunded yet. We have asked them to refund it.",
-    ]),
+    ),
     ...toSeller(sale, [
       "Refund needed",
       `You cancelled a paid booking by ${buyerOf(sale)} while payments were not connected.`,

@@ -6,7 +6,7 @@ import { type OrderRow, orders, paymentAccounts } from "@fingerpost/database/sch
 import { PaymentError } from "@fingerpost/providers/payments/provider";
 import { blockTitle } from "@fingerpost/rules/block-types";
 import type { Currency } from "@fingerpost/rules/currencies";
-import { checkedAmount, readAmount } from "@fingerpost/rules/money";
+import { checkedAmount, formatPrice, type Money, readAmount } from "@fingerpost/rules/money";
 import { isTestKey } from "@fingerpost/rules/selling";
 import { MINUTE_MS } from "@fingerpost/rules/time";
 import { eq } from "drizzle-orm";
@@ -41,6 +41,16 @@ export function notOffered(): ApiError {
     "not_offered",
     "This isn't on offer right now. You haven't been charged.",
   );
+}
+
+/** For a page that was left open while its owner changed the price. */
+export function requireShownPrice(
+  { shownPrice }: Pick<NewOrder, "shownPrice">,
+  price: Money | null,
+): void {
+  if (!shownPrice || shownPrice === formatPrice(price)) return;
+  const message = `The price has changed, and is now ${formatPrice(price)}. You haven't been charged.`;
+  throw new ApiError(409, "price_changed", message);
 }
 
 /** The link comes first. If the order is then lost, nobody has the link's address, and it expires. */
@@ -117,6 +127,7 @@ export async function createOrder(context: Context, wanted: NewOrder): Promise<O
   const live = await findLiveBlock(context, wanted.blockId, ["product", "paidLink", "tip"]);
   if (!live) throw notOffered();
   const { id, type, config } = live.block;
+  if (type !== "tip") requireShownPrice(wanted, config);
   return openOrder(context, live.page, {
     blockId: id,
     blockType: type,

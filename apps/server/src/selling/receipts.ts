@@ -11,7 +11,7 @@ import type { Context } from "../context";
 import { sendDocument, sendNotFound } from "../public-page/send";
 import { providerFailure } from "./accounts";
 import { calendarFile } from "./calendar";
-import { loadSale } from "./sale";
+import { earnedDelivery, loadSale } from "./sale";
 import { settleOrder } from "./settle";
 
 const RECEIPT_PATH = "/receipts/:token(^[0-9a-f]+$)";
@@ -38,11 +38,10 @@ export function addReceipts(app: FastifyInstance, context: Context): void {
     }
     if (!sale) return sendNotFound(reply);
 
-    const { page, order } = sale;
+    const { page } = sale;
     const document = receiptPage({
       ...sale,
-      delivery:
-        order?.status === "paid" && !order.isTest && !order.refundDue ? order.delivery : null,
+      delivery: earnedDelivery(sale),
       ...(page?.status === "published" && {
         pageUrl: page.url,
         design: allowedDesign(page, page.plan),
@@ -56,7 +55,7 @@ export function addReceipts(app: FastifyInstance, context: Context): void {
     async ({ params }, reply) => {
       const sale = await loadSale(context, params.token);
       if (sale?.booking?.status !== "confirmed") return sendNotFound(reply);
-      const { contentType, content } = calendarFile(sale, sale.booking);
+      const { contentType, content } = calendarFile(sale, sale.booking, "CONFIRMED");
       return reply.type(contentType).header("cache-control", "no-store").send(content);
     },
   );

@@ -30,6 +30,18 @@ export interface Sale {
   sellerEmail?: string;
 }
 
+/** A product's or a booking's note, or a paid link's address. */
+export function deliveryOf({ order, booking }: Sale): string | null {
+  return (order && order.blockType !== "booking" ? order.delivery : booking?.note) ?? null;
+}
+
+/** The delivery while the buyer may have it. Anyone can pay a test order, so that gives nothing. */
+export function earnedDelivery(sale: Sale): string | null {
+  const { order, booking } = sale;
+  const isPaid = !order || (order.status === "paid" && !order.isTest && !order.refundDue);
+  return isPaid && (!booking || booking.status === "confirmed") ? deliveryOf(sale) : null;
+}
+
 export function newReceiptToken(): string {
   return randomBytes(TOKEN_BYTES).toString("hex");
 }

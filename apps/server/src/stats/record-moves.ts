@@ -11,9 +11,9 @@ import type { PageRow } from "../pages/rows";
 const SETTLING_MS = MINUTE_MS;
 
 interface Reordering {
-  page: Pick<PageRow, "id" | "status" | "timeZone">;
+  page: Pick<PageRow, "id" | "timeZone">;
   now: Date;
-  /** The page's block ids in order, without hidden ones. */
+  /** The ids of the blocks that visitors see, in order. */
   before: string[];
   after: string[];
   /** The blocks that were given a place. */
@@ -26,7 +26,6 @@ export async function recordMoves(
   db: Queries,
   { page, now, before, after, placed, byList }: Reordering,
 ): Promise<void> {
-  if (page.status === "draft") return;
   const named = new Set(placed);
   const shifted = byList
     ? unmoved(
@@ -34,11 +33,12 @@ export async function recordMoves(
         after,
       )
     : new Set();
-  const moved = before.flatMap((blockId, from) =>
-    named.has(blockId) && !shifted.has(blockId) && after[from] !== blockId
-      ? { blockId, from, to: after.indexOf(blockId) }
-      : [],
-  );
+  const positions = new Map(after.map((blockId, position) => [blockId, position]));
+  const moved = before.flatMap((blockId, from) => {
+    // A block that is moved past the plan's limit has left the page.
+    const to = positions.get(blockId) ?? from;
+    return named.has(blockId) && !shifted.has(blockId) && to !== from ? { blockId, from, to } : [];
+  });
   if (moved.length === 0) return;
 
   const unsettled = await db

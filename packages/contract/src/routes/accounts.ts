@@ -48,6 +48,8 @@ const identityProofSchema = z.object({
   nonce: z.string().max(256),
   /** Apple's, which the server trades for the token that it revokes when the account is deleted. */
   authorizationCode: z.string().max(1024).optional(),
+  /** For signing in again: any other account is refused, and none is made. */
+  userId: idSchema.optional(),
 });
 export type IdentityProof = z.output<typeof identityProofSchema>;
 

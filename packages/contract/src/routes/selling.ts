@@ -21,12 +21,16 @@ const paymentSetupSchema = paymentAccountSchema.extend({
 });
 export type PaymentSetup = z.output<typeof paymentSetupSchema>;
 
+/** The price as the page showed it. The request is refused if that has changed since. */
+const shownPrice = z.string().max(100).nullish();
+
 const newOrderSchema = z.object({
   blockId: idSchema,
   email: emailSchema,
   /** For a tip: in minor units, or else as typed. Any other price comes from the block. */
   amountMinor: amountSchema.nullish(),
   amount: lineSchema({ label: "Amount", mayBeEmpty: true }).nullish(),
+  shownPrice,
 });
 export type NewOrder = z.output<typeof newOrderSchema>;
 
@@ -37,6 +41,7 @@ const newBookingSchema = z.object({
   email: emailSchema,
   /** The zone in which the visitor is told the time. An unknown one gives the page's. */
   timeZone: z.string().max(100).nullish(),
+  shownPrice,
 });
 export type NewBooking = z.output<typeof newBookingSchema>;
 

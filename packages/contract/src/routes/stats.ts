@@ -48,7 +48,7 @@ const sampleSchema = z.object({ views: z.int(), tapped: z.int() });
 const moveSchema = z.object({
   id: z.int(),
   date: z.iso.date(),
-  /** Positions, counted from 0. */
+  /** Positions among the blocks that visitors saw, counted from 0. */
   from: z.int(),
   to: z.int(),
   before: sampleSchema,
@@ -57,6 +57,11 @@ const moveSchema = z.object({
   verdict: z.enum(VERDICTS).nullable(),
 });
 export type MoveResult = z.output<typeof moveSchema>;
+
+const recentMoveSchema = moveSchema.extend(
+  blockRowSchema.pick({ blockId: true, title: true }).shape,
+);
+export type RecentMove = z.output<typeof recentMoveSchema>;
 
 const blockStatsSchema = blockRowSchema.extend({
   views: z.int(),
@@ -78,6 +83,14 @@ export const statsRoutes = defineRoutes({
     access: "edit",
     query,
     response: pageStatsSchema,
+  },
+  listMoves: {
+    method: "GET",
+    path: "/pages/:id/moves",
+    summary: "The latest move of each of the five blocks moved last, and what it brought",
+    access: "edit",
+    query,
+    response: z.object({ moves: z.array(recentMoveSchema) }),
   },
   getBlockStats: {
     method: "GET",

@@ -31,6 +31,7 @@ export const bookings = pgTable(
       .references(() => pages.id, { onDelete: "cascade" }),
     blockId: uuid().notNull(),
     title: text().notNull(),
+    note: text(),
     slotStart: instant().notNull(),
     slotEnd: instant().notNull(),
     name: text().notNull(),

@@ -16,6 +16,12 @@ if (visitorZone) {
     else input.value = visitorZone;
   }
   for (const hint of document.querySelectorAll(".slots .hint")) {
-    hint.textContent = `(${zoneName(visitorZone)})`;
+    hint.textContent = `(${zoneName(visitorZone)}, 24-hour clock)`;
   }
+}
+
+// A form that comes back with a fault keeps its chosen time in sight.
+for (const chosen of document.querySelectorAll(".slots :checked + span")) {
+  const list = chosen.closest(".choices") as Element;
+  list.scrollTop += chosen.getBoundingClientRect().top - list.getBoundingClientRect().top - 4;
 }

@@ -1,7 +1,7 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource preact */
 import { bookingPrice } from "@fingerpost/rules/blocks/booking";
-import { formatMoney } from "@fingerpost/rules/money";
+import { formatPrice } from "@fingerpost/rules/money";
 import { formatDuration, formatSlot, freeSlots, HOLD_MINUTES } from "@fingerpost/rules/slots";
 import { zoneName } from "@fingerpost/rules/zone-names";
 import type { VNode } from "preact";
@@ -17,9 +17,9 @@ import type { BlockProps, BlockView } from "../scene";
 function Booking(block: BlockProps<"booking">): VNode {
   const { config, scene, attempt } = block;
   const money = bookingPrice(config);
-  const price = money && formatMoney(money);
-  const detail = `${formatDuration(config.durationMinutes)} · ${price ?? "Free"}`;
-  const face = <Face block={block} title={config.title} detail={detail} action="Book" />;
+  const price = formatPrice(money);
+  const detail = `${formatDuration(config.durationMinutes)} · ${price}`;
+  const face = { block, title: config.title };
   const options = freeSlots(config, scene.now, scene.taken).map((value) => ({
     value,
     label: formatSlot(value, scene.timeZone, scene.now),
@@ -27,7 +27,7 @@ function Booking(block: BlockProps<"booking">): VNode {
 
   if (options.length === 0) {
     return (
-      <Disclosure open={Boolean(attempt)} face={face}>
+      <Disclosure open={Boolean(attempt)} face={<Face {...face} detail="No times left" />}>
         <Notice tone={attempt ? "error" : "info"}>
           {attempt && "That wasn’t booked. "}No times are free right now.
         </Notice>
@@ -37,11 +37,12 @@ function Booking(block: BlockProps<"booking">): VNode {
   return (
     <Checkout
       block={block}
-      face={face}
+      face={<Face {...face} detail={detail} action="Book" />}
+      price={price}
       path="/bookings"
-      button={price ? `Book and pay ${price}` : "Book this time"}
+      button={money ? `Book and pay ${price}` : "Book this time"}
       note={
-        price
+        money
           ? `The time is held for ${HOLD_MINUTES} minutes while you pay on Razorpay’s page.`
           : "You get a confirmation by e-mail."
       }

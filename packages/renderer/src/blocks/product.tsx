@@ -15,6 +15,7 @@ function Item(block: BlockProps<"product" | "paidLink">): VNode {
       block={block}
       face={<Face block={block} title={name} detail={price} imageUrl={imageUrl} action="Buy" />}
       path="/orders"
+      price={price}
       button={`Pay ${price}`}
     />
   );

@@ -18,7 +18,11 @@ interface Receipt {
   pageTitle: string;
   buyerEmail: string;
   receiptUrl: string;
-  order?: Omit<Order, "createdAt"> & { payUrl: string; paymentId: string | null };
+  order?: Omit<Order, "createdAt"> & {
+    payUrl: string;
+    paymentId: string | null;
+    delivery: string | null;
+  };
   booking?: Pick<Booking, "status"> & { slotStart: Date; slotEnd: Date; timeZone: string };
   /** What was bought, once the buyer may have it. */
   delivery: string | null;
@@ -39,7 +43,10 @@ function standing({ order, booking, buyerEmail }: Receipt): [title: string, line
         "If money left your account, Razorpay will either confirm the payment or return it.",
       ];
     case "refunded":
-      return ["Refunded", "Your payment was given back. Banks can take a week to show it."];
+      return [
+        "Refunded",
+        `${order.blockType === "booking" ? "The booking is cancelled, and your" : "Your"} payment was given back. Banks can take a week to show it.`,
+      ];
   }
   if (order?.refundDue) return ["Not booked", "Your payment is being refunded in full."];
   if (booking && booking.status !== "confirmed")
@@ -51,7 +58,10 @@ function Facts({ name, pageTitle, order, booking }: Receipt): VNode {
   const facts = Object.entries({
     For: name,
     With: pageTitle,
-    When: booking && formatBookedTime(booking, booking.timeZone),
+    // The order's own copy of the time outlives the booking.
+    When: booking
+      ? formatBookedTime(booking, booking.timeZone)
+      : order?.blockType === "booking" && order.delivery,
     Amount: order && formatMoney(order),
     Reference: order?.paymentId,
   }).filter(([, value]) => value);
@@ -80,8 +90,7 @@ function NextStep({ order, booking, delivery, receiptUrl }: Receipt): VNode | nu
         Add to calendar
       </a>
     );
-  if (!delivery || booking) return null;
-  if (order?.blockType !== "paidLink") return <Notice tone="info">{delivery}</Notice>;
+  if (!delivery || order?.blockType !== "paidLink") return null;
   return (
     <a class="button" href={safeHref(delivery)}>
       Open your link
@@ -90,7 +99,7 @@ function NextStep({ order, booking, delivery, receiptUrl }: Receipt): VNode | nu
 }
 
 export function receiptPage(receipt: Receipt): RenderedDocument {
-  const { order, design, pageUrl } = receipt;
+  const { order, delivery, design, pageUrl } = receipt;
   const [title, line] = standing(receipt);
   return plainDocument({
     title,
@@ -104,6 +113,7 @@ export function receiptPage(receipt: Receipt): RenderedDocument {
           <Notice tone="info">Test order: no real money is paid, and nothing is delivered.</Notice>
         )}
         <Facts {...receipt} />
+        {delivery && order?.blockType !== "paidLink" && <Notice tone="info">{delivery}</Notice>}
         <NextStep {...receipt} />
         {pageUrl && (
           <a class="button quiet" href={pageUrl}>

@@ -32,12 +32,21 @@ interface CheckoutProps {
   face: VNode;
   path: "/orders" | "/bookings";
   button: string;
+  price?: string;
   note?: string;
   children?: ComponentChildren;
 }
 
 /** A plain post, which the server redirects to the provider's page. So it needs no script. */
-export function Checkout({ block, face, path, button, note, children }: CheckoutProps): VNode {
+export function Checkout({
+  block,
+  face,
+  path,
+  button,
+  price,
+  note,
+  children,
+}: CheckoutProps): VNode {
   const { id, scene, attempt } = block;
   return (
     <Disclosure open={Boolean(attempt)} face={face}>
@@ -55,6 +64,7 @@ export function Checkout({ block, face, path, button, note, children }: Checkout
         />
         <input type="hidden" name="pageId" value={scene.pageId} />
         <input type="hidden" name="blockId" value={id} />
+        {price && <input type="hidden" name="shownPrice" value={price} />}
         <button class="button">{button}</button>
         <p class="hint">{note ?? "You pay on Razorpay’s page, and get a receipt by e-mail."}</p>
       </form>

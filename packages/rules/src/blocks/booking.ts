@@ -5,6 +5,7 @@ import { amountSchema, checkAmount, type Money } from "../money";
 import { titleSchema } from "../text";
 import { instantSchema } from "../time";
 import { defineBlock } from "./definition";
+import { noteSchema } from "./product";
 
 const MAX_SLOTS = 500;
 const LENGTHS = "A booking lasts from 5 minutes to 24 hours";
@@ -32,6 +33,7 @@ export const bookingBlock = defineBlock({
         .max(MAX_SLOTS, `A booking can offer up to ${MAX_SLOTS} times`),
       amountMinor: amountSchema.nullish(),
       currency: currencySchema.nullish(),
+      note: noteSchema,
     })
     .superRefine(({ amountMinor, currency }, context) => {
       if (typeof amountMinor !== "number") return;
@@ -40,6 +42,6 @@ export const bookingBlock = defineBlock({
     }),
   title: (config) => config.title,
   tappable: () => true,
-  shown: (config) => config,
+  shown: ({ note: _note, ...config }) => config,
   takesPayment: (config) => bookingPrice(config) !== null,
 });

@@ -22,10 +22,16 @@ export function shownItem({ name, amountMinor, currency, imageUrl }: Item): Item
   return { name, amountMinor, currency, imageUrl };
 }
 
+/** For the buyer alone, once they have paid or booked. */
+export const noteSchema = paragraphSchema({
+  label: "Note",
+  max: MAX_TEXT_CHARACTERS,
+  mayBeEmpty: true,
+}).nullish();
+
 export const productBlock = defineBlock({
   schema: itemSchema.safeExtend({
-    /** For the buyer, after paying. */
-    note: paragraphSchema({ label: "Note", max: MAX_TEXT_CHARACTERS, mayBeEmpty: true }).nullish(),
+    note: noteSchema,
   }),
   title: (config) => config.name,
   tappable: () => true,

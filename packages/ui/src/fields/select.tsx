@@ -101,18 +101,24 @@ function SearchableOptions<Value>({
   renderOption: (option: Option<Value>) => ReactElement;
 }): ReactNode {
   const [search, setSearch] = useState("");
-  const words = search.toLowerCase().split(/\s+/);
-  const found = options.filter(({ value, label, detail = "" }) => {
-    const text = `${String(value)} ${label} ${detail}`.toLowerCase();
-    return words.every((word) => text.includes(word));
-  });
+  const words = search.toLowerCase().trim().split(/\s+/);
+  const holding = (has: (text: string, word: string) => boolean): Option<Value>[] =>
+    options.filter(({ value, label, detail = "" }) => {
+      const text = `${String(value)} ${label} ${detail}`.toLowerCase();
+      return words.every((word) => has(text, word));
+    });
+  // Whole words first, so that "India" comes before "Indiana".
+  const found = new Set([
+    ...holding((text, word) => text.match(/\w+/g)?.some((whole) => whole === word) ?? false),
+    ...holding((text, word) => text.includes(word)),
+  ]);
   return (
     <>
       <Stack paddingX="lg" paddingY="sm">
         <SearchField label="Search" value={search} onChangeText={setSearch} />
       </Stack>
       <FlatList
-        data={found}
+        data={[...found]}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item)}
         initialNumToRender={30}

@@ -1,4 +1,3 @@
-import { ApiError } from "@fingerpost/contract/errors";
 import type { Challenge, Security, SignInStep } from "@fingerpost/contract/routes/accounts";
 import { Sheet, Text } from "@fingerpost/ui";
 import { type ReactNode, useState } from "react";
@@ -26,9 +25,6 @@ export function SignInAgainSheet({ waysIn, onSignedIn, onClose }: Props): ReactN
 
   async function follow(step: SignInStep): Promise<void> {
     if ("challenge" in step) return setAwaited(step);
-    if (step.user.id !== id) {
-      throw new ApiError(403, "other_account", `That is another account. Sign in as ${email}.`);
-    }
     await startUnlockedSession(step);
     retireSession();
     onSignedIn();
@@ -58,7 +54,7 @@ export function SignInAgainSheet({ waysIn, onSignedIn, onClose }: Props): ReactN
           onForgot={hasForgotten ? undefined : () => setForgotten(true)}
         />
       )}
-      {!awaited && <ProviderButtons waysIn={waysIn} onStep={follow} />}
+      {!awaited && <ProviderButtons account={{ id, waysIn }} onStep={follow} />}
     </Sheet>
   );
 }

@@ -14,13 +14,13 @@ import { useAttempt } from "./use-attempt";
 const NEW_NONCE_EVERY_MS = 20 * MINUTE_MS;
 
 interface Props {
-  /** Limits the choice to an account's own ways in. */
-  waysIn?: string[];
+  /** Limits the choice to one account, by its own ways in. */
+  account?: { id: string; waysIn: string[] };
   onStep: (step: SignInStep) => Promise<void>;
 }
 
 /** A button for each provider that is set up on the server for this platform. */
-export function ProviderButtons({ waysIn, onStep }: Props): ReactNode {
+export function ProviderButtons({ account, onStep }: Props): ReactNode {
   const api = useApi();
   const { identity } = useServices();
   // The nonce is fetched ahead: a browser allows a pop-up only straight after a press.
@@ -30,7 +30,7 @@ export function ProviderButtons({ waysIn, onStep }: Props): ReactNode {
     refetchInterval: NEW_NONCE_EVERY_MS,
     meta: { persist: false },
   });
-  const isWayIn = (way: string): boolean => waysIn?.includes(way) ?? true;
+  const isWayIn = (way: string): boolean => account?.waysIn.includes(way) ?? true;
   const offers = IDENTITY_PROVIDERS.filter(isWayIn).flatMap((provider) => {
     const prompt = identity?.[provider];
     const clientId = options?.clientIds[provider][Platform.OS as keyof ClientIds];
@@ -42,7 +42,7 @@ export function ProviderButtons({ waysIn, onStep }: Props): ReactNode {
       const tokens = await prompt({ clientId, nonce });
       if (!tokens) return;
       void refetch();
-      await onStep(await api.signIn({ body: { ...tokens, provider, nonce } }));
+      await onStep(await api.signIn({ body: { ...tokens, provider, nonce, userId: account?.id } }));
     },
   );
 

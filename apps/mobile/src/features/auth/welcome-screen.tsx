@@ -2,6 +2,7 @@ import { Banner, Button, Mark, Row, Screen, Stack, Text, useIsWide } from "@fing
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { wantedAddress } from "../app-frame/wanted-address";
 import { BesidePicture, Headline } from "./auth-screen";
 import { useAwaitedCode } from "./awaited-code";
 import { Picture } from "./picture/picture";
@@ -30,6 +31,13 @@ function WaysIn(): ReactNode {
   const awaited = useAwaitedCode().data;
   return (
     <Stack gap="sm">
+      {!awaited && wantedAddress().startsWith("/pages/") && (
+        <Banner
+          tone="accent"
+          icon="users"
+          message="Invited to a page? Start or sign in with the address that got the invitation."
+        />
+      )}
       {awaited && (
         <Banner
           tone="accent"

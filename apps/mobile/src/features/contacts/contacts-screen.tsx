@@ -42,6 +42,7 @@ function PageContacts({ page }: { page: Page }): ReactNode {
   return (
     <Screen
       {...HEADER}
+      subtitle={page.title}
       banner={
         <FormFilter
           pageId={page.id}

@@ -103,7 +103,10 @@ export class BlockEdits {
   }
 
   remove(ids: readonly string[]): Done | null {
-    return this.changeEach(this.find(ids), { deleted: true }, "Deleted");
+    const blocks = this.find(ids);
+    const done = this.changeEach(blocks, { deleted: true }, "Deleted");
+    if (!done || !blocks.some(({ type }) => type === "booking")) return done;
+    return { ...done, message: `${done.message}. Bookings already made still stand.` };
   }
 
   private changeEach(blocks: Block[], changes: BlockChanges, verb: string): Done | null {

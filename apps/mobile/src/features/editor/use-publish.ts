@@ -1,6 +1,7 @@
-import { NOTHING_TO_PUBLISH, visiblePage } from "@fingerpost/rules/visibility";
+import { publishRefusal } from "@fingerpost/rules/visibility";
 import { haptics, toast } from "@fingerpost/ui";
 import { useIsMutating, useMutation } from "@tanstack/react-query";
+import { router } from "expo-router";
 
 import { useApi } from "../../lib/api";
 import { usePageSync } from "../../lib/edits/use-page";
@@ -19,14 +20,18 @@ export function usePublish(pageId: string): { publish(): void; isPublishing: boo
     onSuccess: (page) => {
       sync.accept(page);
       haptics.success();
-      toast("Your page is live", { tone: "success" });
+      toast("Your page is live", {
+        tone: "success",
+        action: { label: "Get the link", onPress: () => router.navigate(`/pages/${pageId}/share`) },
+      });
     },
   });
 
   function publish(): void {
     const { page } = sync.store.getState();
-    if (page && visiblePage(page, serverNow()).blocks.length > 0) mutate();
-    else toast(NOTHING_TO_PUBLISH, { tone: "danger" });
+    const refusal = page && publishRefusal(page, serverNow());
+    if (refusal) toast(refusal, { tone: "danger" });
+    else mutate();
   }
 
   return { publish, isPublishing: useIsMutating({ mutationKey }) > 0 };

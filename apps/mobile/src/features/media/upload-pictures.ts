@@ -2,6 +2,7 @@ import type { Api } from "@fingerpost/contract/client";
 import type { Edit } from "@fingerpost/rules/edits";
 import { pictureId, picturesIn } from "@fingerpost/rules/media";
 import { create } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import { dropPicture, keptPictureForm } from "./picture-store";
 
@@ -15,6 +16,13 @@ const underWay = new Map<string, Promise<void>>();
 
 export function useUpload(address: string | null | undefined): Upload | undefined {
   return useUploads((uploads) => (address ? uploads[address] : undefined));
+}
+
+/** Which of these pictures this device has finished sending. */
+export function useSentPictures(addresses: string[]): string[] {
+  return useUploads(
+    useShallow((uploads) => addresses.filter((address) => uploads[address]?.status === "sent")),
+  );
 }
 
 async function send(api: Api, pageId: string, address: string): Promise<void> {

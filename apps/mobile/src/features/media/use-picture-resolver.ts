@@ -1,14 +1,22 @@
-import { sizedPictureUrl } from "@fingerpost/rules/media";
+import { type PictureWidth, sizedPictureUrl } from "@fingerpost/rules/media";
 import { useQueries, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { useOnline } from "../../lib/online";
 import { useServices } from "../../lib/services";
 import { sparePictureUri } from "./spare-picture";
+import { useSentPictures } from "./upload-pictures";
 import { keptPictureQuery } from "./use-picture-uri";
 
 /** About 3 MB of pictures. */
 const MAX_SPARES = 60;
+
+/** Offline, the size that the Editor's rows drew may be the only one to hand. */
+function spareOf(url: string): Promise<string> {
+  const sized = (width: PictureWidth): Promise<string> =>
+    sparePictureUri(sizedPictureUrl(url, width));
+  return sized(640).catch(() => sized(192));
+}
 
 function answersOf(results: UseQueryResult<string | null>[]): (string | null | undefined)[] {
   return results.map(({ data, isError }) => (isError ? null : data));
@@ -22,6 +30,7 @@ export function usePictureResolver(addresses: string[]): ((address: string) => s
   const { apiUrl } = useServices();
   const client = useQueryClient();
   const isOnline = useOnline();
+  const sent = useSentPictures(addresses);
   // Making hundreds of queries afresh would slow every keystroke.
   const listed = addresses.join();
   const queries = useMemo(() => {
@@ -32,8 +41,7 @@ export function usePictureResolver(addresses: string[]): ((address: string) => s
         queryKey: ["spare-picture", address],
         // The server may not have a picture yet of which the device keeps its own copy.
         queryFn: async () =>
-          (await client.ensureQueryData(keptPictureQuery(address))) ??
-          sparePictureUri(sizedPictureUrl(apiUrl + address, 640)),
+          (await client.ensureQueryData(keptPictureQuery(address))) ?? spareOf(apiUrl + address),
         networkMode: "offlineFirst" as const,
         staleTime: Infinity,
         meta: { persist: false },
@@ -47,5 +55,7 @@ export function usePictureResolver(addresses: string[]): ((address: string) => s
   const onDevice = new Map(
     addresses.map((address, index) => [address, kept[index] ?? (isOnline ? null : spare[index])]),
   );
+  // A copy on the device is megabytes of text, which every keystroke would render again.
+  if (isOnline) for (const address of sent) onDevice.delete(address);
   return (address) => onDevice.get(address) ?? apiUrl + address;
 }

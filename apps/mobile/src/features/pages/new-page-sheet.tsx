@@ -1,6 +1,6 @@
 import { pageFieldsSchema } from "@fingerpost/rules/page";
 import { suggestSlug } from "@fingerpost/rules/slugs";
-import { Banner, Button, Sheet, TextField } from "@fingerpost/ui";
+import { Banner, Button, Sheet, TextField, toast } from "@fingerpost/ui";
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
@@ -10,6 +10,7 @@ import { isPlanLimit } from "../../lib/show-error";
 import { deviceTimeZone } from "../../lib/device-zone";
 import { inputProps } from "../../lib/input-props";
 import { useCreatePage } from "./queries";
+import { useOpenPage } from "./recent-pages";
 import { SlugField } from "./slug-field";
 import { slugRefusal } from "./slug-refusal";
 
@@ -18,6 +19,7 @@ const resolver = zodResolver(pageFieldsSchema.pick({ title: true, slug: true }))
 export function NewPageSheet({ onClose }: { onClose: () => void }): ReactNode {
   const online = useOnline();
   const create = useCreatePage();
+  const openPage = useOpenPage();
   const form = useForm({ resolver, defaultValues: { title: "", slug: "" } });
   const title = useController({ control: form.control, name: "title" });
   const slug = useController({ control: form.control, name: "slug" });
@@ -34,7 +36,13 @@ export function NewPageSheet({ onClose }: { onClose: () => void }): ReactNode {
     create.mutate(
       { ...values, timeZone: deviceTimeZone() },
       {
-        onSuccess: onClose,
+        onSuccess({ id }) {
+          onClose();
+          toast("Page created", {
+            tone: "success",
+            action: { label: "Add blocks", onPress: () => openPage(id) },
+          });
+        },
         onError: (error) => (isPlanLimit(error) ? onClose() : form.setError(...slugRefusal(error))),
       },
     );

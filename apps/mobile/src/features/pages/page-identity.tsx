@@ -18,7 +18,7 @@ export function PageIdentity({ page }: { page: Omit<Page, "blocks"> }): ReactNod
     <Row gap="md">
       <Avatar uri={uri} initial={initialOf(page.title)} seed={page.id} />
       <Stack grow>
-        <Text variant="label" align="start" lines={1}>
+        <Text variant="label" align="start" lines={2}>
           {page.title}
         </Text>
         <Text variant="caption" tone="muted" lines={1}>

@@ -1,7 +1,6 @@
-import { tz } from "@date-fns/tz";
 import type { Page } from "@fingerpost/rules/page";
+import { formatSlot } from "@fingerpost/rules/slots";
 import { Button, DateTimeField, Group, ListRow, Sheet } from "@fingerpost/ui";
-import { format } from "date-fns/format";
 import { type ReactNode, useState } from "react";
 
 import { serverNow } from "../../lib/server-clock";
@@ -16,7 +15,7 @@ interface Props {
 }
 
 function moment(time: Date, { timeZone }: Page): string {
-  return format(time, "EEE d MMM, HH:mm", { in: tz(timeZone) });
+  return formatSlot(time, timeZone, serverNow());
 }
 
 function AsOfSheet({ page, view, onClose }: Props & { onClose(): void }): ReactNode {

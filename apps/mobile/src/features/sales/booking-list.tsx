@@ -1,4 +1,4 @@
-import { formatMoney } from "@fingerpost/rules/money";
+import { formatPrice } from "@fingerpost/rules/money";
 import type { Page } from "@fingerpost/rules/page";
 import { formatSlot } from "@fingerpost/rules/slots";
 import { EmptyState } from "@fingerpost/ui";
@@ -35,7 +35,7 @@ export function BookingList({ page, when }: { page: Page; when: "upcoming" | "pa
           <SaleRow
             sale={booking}
             title={formatSlot(booking.slotStart, page.timeZone, serverNow())}
-            amount={booking.order ? formatMoney(booking.order) : "Free"}
+            amount={formatPrice(booking.order)}
             who={booking.name}
             detail={booking.title}
             onPress={() => setOpenId(booking.id)}

@@ -2,9 +2,10 @@ import { formatMoney } from "@fingerpost/rules/money";
 import type { Page } from "@fingerpost/rules/page";
 import type { Booking } from "@fingerpost/rules/selling";
 import { formatBookedTime } from "@fingerpost/rules/slots";
-import { Button, confirm, Sheet } from "@fingerpost/ui";
-import type { ReactNode } from "react";
+import { Button, Checkbox, confirm, Sheet } from "@fingerpost/ui";
+import { type ReactNode, useState } from "react";
 
+import { usePageSync } from "../../lib/edits/use-page";
 import { Facts } from "../../lib/facts";
 import { useCancelBooking } from "./queries";
 import { SalePills, STATUSES, statusOf } from "./sale-row";
@@ -17,16 +18,25 @@ interface Props {
 }
 
 function consequences({ status, order }: Booking, { paymentsActive }: Page): string {
-  if (status === "held") return "The time is free again, and they can no longer pay for it.";
+  if (status === "held") return "They can no longer pay for it.";
   if (order && !paymentsActive)
     return "Payments aren't connected, so you will have to refund them in Razorpay yourself.";
   const refund = order ? ` and ${formatMoney(order)} back` : "";
-  return `The time is free again. They get an e-mail${refund}.`;
+  return `They get an e-mail${refund}.`;
 }
 
 export function BookingSheet({ page, booking, isOver, onClose }: Props): ReactNode {
   const cancel = useCancelBooking(page.id, booking.id);
-  const { order } = booking;
+  const sync = usePageSync(page.id);
+  const [staysOffered, setStaysOffered] = useState(true);
+  const { order, blockId, slotStart } = booking;
+  const block = page.blocks.find(({ id }) => id === blockId);
+  const offered = block?.type === "booking" ? block.config.slots : [];
+
+  function withdrawTime(): void {
+    const config = { slots: offered.filter((slot) => slot !== slotStart) };
+    sync.edit({ kind: "changeBlock", blockId, changes: { config } });
+  }
 
   async function askToCancel(): Promise<void> {
     const agreed = await confirm({
@@ -36,7 +46,9 @@ export function BookingSheet({ page, booking, isOver, onClose }: Props): ReactNo
       cancelLabel: "Keep it",
       danger: true,
     });
-    if (agreed) cancel.mutate();
+    if (!agreed) return;
+    if (!staysOffered) withdrawTime();
+    cancel.mutate();
   }
 
   return (
@@ -47,12 +59,21 @@ export function BookingSheet({ page, booking, isOver, onClose }: Props): ReactNo
       footer={
         !isOver &&
         booking.status !== "cancelled" && (
-          <Button
-            variant="danger"
-            label="Cancel booking"
-            loading={cancel.isPending}
-            onPress={() => void askToCancel()}
-          />
+          <>
+            {offered.includes(slotStart) && (
+              <Checkbox
+                label="Offer this time again afterwards"
+                checked={staysOffered}
+                onChange={setStaysOffered}
+              />
+            )}
+            <Button
+              variant="danger"
+              label="Cancel booking"
+              loading={cancel.isPending}
+              onPress={() => void askToCancel()}
+            />
+          </>
         )
       }
     >
@@ -62,7 +83,7 @@ export function BookingSheet({ page, booking, isOver, onClose }: Props): ReactNo
         facts={[
           { label: "When", value: formatBookedTime(booking, page.timeZone) },
           { label: "Name", value: booking.name },
-          { label: "E-mail", value: booking.email },
+          { label: "E-mail", value: booking.email, kind: "email" },
           {
             label: "Payment",
             value: order ? `${formatMoney(order)} · ${STATUSES[statusOf(order)].label}` : "Free",

@@ -59,7 +59,7 @@ export function OrderList({ page }: { page: Page }): ReactNode {
             name="Order"
             facts={[
               { label: "Amount", value: formatMoney(opened) },
-              { label: "Buyer", value: opened.buyerEmail },
+              { label: "Buyer", value: opened.buyerEmail, kind: "email" },
               { label: "Ordered", value: fullTime(opened.createdAt, page.timeZone) },
               { label: "Payment link in Razorpay", value: opened.providerOrderId },
             ]}

@@ -10,6 +10,7 @@ import { LIST_SKELETON } from "../../lib/paged-list";
 import { QueryView } from "../../lib/query-view";
 import { useUser } from "../../lib/session";
 import { BookingList } from "./booking-list";
+import { ExportOrders } from "./export-orders";
 import { OrderList } from "./order-list";
 
 const LISTS = [
@@ -22,6 +23,7 @@ export function SalesScreen(): ReactNode {
   const pageId = usePageId();
   const userId = useUser().id;
   const query = usePage(pageId);
+  const mayManage = query.data && hasRight(query.data, userId, "manage");
   const { list } = useLocalSearchParams<{ list?: string }>();
   const shown = LISTS.find(({ value }) => value === list)?.value ?? "orders";
 
@@ -30,11 +32,12 @@ export function SalesScreen(): ReactNode {
       title="Sales"
       subtitle={query.data?.title}
       scroll={false}
+      actions={query.data && mayManage && <ExportOrders page={query.data} />}
       onBack={() => goBack(`/pages/${pageId}/settings`)}
     >
       <QueryView query={query} skeleton={LIST_SKELETON}>
         {(page) =>
-          hasRight(page, userId, "manage") ? (
+          mayManage ? (
             <>
               <Stack paddingX="lg" paddingY="xs">
                 <Segmented

@@ -1,19 +1,20 @@
 import type { Page } from "@fingerpost/rules/page";
+import { presentZone, zoneName } from "@fingerpost/rules/zone-names";
 import { Group, ListRow, SelectSheet, Spinner } from "@fingerpost/ui";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 
 import { useOnline } from "../../lib/online";
 import { showError } from "../../lib/show-error";
-import { deviceTimeZone } from "../../lib/device-zone";
 import { withoutScheme } from "../pages/short-link";
 import { useChangeSetting } from "./mutations";
 import { SlugSheet } from "./slug-sheet";
-import { zoneLabel, zoneOptions } from "./time-zones";
+import { useZoneOptions } from "./use-zone-options";
 
 export function LinkRows({ page }: { page: Page }): ReactNode {
   const online = useOnline();
   const changeZone = useChangeSetting(page.id);
+  const zoneOptions = useZoneOptions(page.timeZone);
   const [editing, setEditing] = useState<"slug" | "timeZone" | null>(null);
   const close = (): void => setEditing(null);
 
@@ -39,7 +40,7 @@ export function LinkRows({ page }: { page: Page }): ReactNode {
         <ListRow
           icon="globe"
           title="Time zone"
-          subtitle={zoneLabel(page.timeZone)}
+          subtitle={zoneName(page.timeZone)}
           trailing={changeZone.isPending ? <Spinner /> : undefined}
           disabled={!online}
           onPress={() => setEditing("timeZone")}
@@ -50,8 +51,8 @@ export function LinkRows({ page }: { page: Page }): ReactNode {
         <SelectSheet
           open
           title="Time zone"
-          options={zoneOptions([page.timeZone, deviceTimeZone() ?? "UTC"])}
-          value={page.timeZone}
+          options={zoneOptions}
+          value={presentZone(page.timeZone)}
           onChange={(timeZone) => changeZone.mutate({ timeZone }, { onError: showError })}
           onRequestClose={close}
         />

@@ -7,10 +7,10 @@ import type { View } from "react-native";
 
 import { useApi } from "../../lib/api";
 import { usePageSync } from "../../lib/edits/use-page";
+import { openLink } from "../../lib/open-link";
 import { sharePng } from "../../lib/share-file";
 import { showError } from "../../lib/show-error";
 import { capturePng } from "./capture-png";
-import { openLink } from "./open-link";
 import { shareLink } from "./share-sheet";
 
 /** The ways to hand out a page's link. Copying or sending it ticks the checklist's step. */

@@ -1,10 +1,13 @@
 import type { BlockRow } from "@fingerpost/contract/routes/stats";
-import { Card, Row, Segmented, Tappable, Text } from "@fingerpost/ui";
+import { holdingWords, searchable } from "@fingerpost/rules/search";
+import { Card, Row, SearchField, Segmented, Stack, Tappable, Text } from "@fingerpost/ui";
 import { type ReactNode, useState } from "react";
 
 import { LongList } from "./long-list";
 import { ShareRow } from "./share-row";
 import { STATE_LABELS } from "./wording";
+
+const SHOWN_AT_FIRST = 20;
 
 const ORDERS = [
   { value: "taps", label: "Most tapped" },
@@ -18,8 +21,12 @@ interface Props {
 
 export function BlocksCard({ blocks, onOpen }: Props): ReactNode {
   const [order, setOrder] = useState("taps");
+  const [search, setSearch] = useState("");
   const byTaps = [...blocks].sort((a, b) => b.taps - a.taps);
   const most = byTaps[0]?.taps ?? 0;
+  const found = holdingWords(order === "taps" ? byTaps : blocks, search, ({ title }) =>
+    searchable(title),
+  );
 
   return (
     <Card label="Blocks" gap="xs">
@@ -31,8 +38,21 @@ export function BlocksCard({ blocks, onOpen }: Props): ReactNode {
           <Segmented compact label="Order" options={ORDERS} value={order} onChange={setOrder} />
         )}
       </Row>
-      {blocks.length === 0 && <Text tone="muted">Add a link, and its taps will show here.</Text>}
-      <LongList items={order === "taps" ? byTaps : blocks} first={20}>
+      {(blocks.length > SHOWN_AT_FIRST || search !== "") && (
+        <Stack paddingY="xs">
+          <SearchField label="Find a block" value={search} onChangeText={setSearch} />
+        </Stack>
+      )}
+      {found.length > 0 ? (
+        <Text variant="micro" tone="muted" align="end">
+          Taps · click-through
+        </Text>
+      ) : (
+        <Text tone="muted">
+          {search ? "No blocks match." : "Add a link, and its taps will show here."}
+        </Text>
+      )}
+      <LongList items={found} first={SHOWN_AT_FIRST}>
         {(block) => (
           <Tappable key={block.blockId} onPress={() => onOpen(block.blockId)}>
             <ShareRow

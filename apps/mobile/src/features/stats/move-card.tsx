@@ -14,13 +14,31 @@ const VERDICT_PILLS = {
   unclear: { tone: "neutral", label: "No clear change since the move" },
 } as const;
 
-function Side({ name, sample: { tapped, views } }: { name: string; sample: Sample }): ReactNode {
+export function Verdict({ move: { verdict, date } }: { move: MoveResult }): ReactNode {
+  const due = shortDate(shiftDay(date, MOVE_WINDOW_DAYS));
+  return (
+    <Row>
+      {verdict ? (
+        <Pill {...VERDICT_PILLS[verdict]} />
+      ) : (
+        <Pill tone="accent" icon="clock" label={`Verdict on ${due}`} />
+      )}
+    </Row>
+  );
+}
+
+export function tappedShare({ tapped, views }: Sample): string {
+  return views > 0 ? formatRate(percentage(tapped, views)) : "–";
+}
+
+function Side({ name, sample }: { name: string; sample: Sample }): ReactNode {
+  const { tapped, views } = sample;
   return (
     <Stack grow accessible>
       <Text variant="caption" tone="muted">
         {name}
       </Text>
-      <Text variant="title">{views > 0 ? formatRate(percentage(tapped, views)) : "–"}</Text>
+      <Text variant="title">{tappedShare(sample)}</Text>
       <Text variant="caption" tone="muted">
         {views > 0 ? `${figure(tapped)} of ${countOf(views, "view")}` : "No views"}
       </Text>
@@ -46,17 +64,7 @@ export function MoveCard({ move }: { move: MoveResult }): ReactNode {
         <Icon name="arrow-right" tone="muted" />
         <Side name="After" sample={move.after} />
       </Row>
-      <Row>
-        {move.verdict ? (
-          <Pill {...VERDICT_PILLS[move.verdict]} />
-        ) : (
-          <Pill
-            tone="accent"
-            icon="clock"
-            label={`Verdict on ${shortDate(shiftDay(move.date, MOVE_WINDOW_DAYS))}`}
-          />
-        )}
-      </Row>
+      <Verdict move={move} />
     </Card>
   );
 }

@@ -1,13 +1,19 @@
 import type { Page } from "@fingerpost/rules/page";
+import { hasRight } from "@fingerpost/rules/rights";
 import { Button, Card, IconTile, Row, Stack, Text } from "@fingerpost/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { useUser } from "../../lib/session";
 import { useLinkSharing } from "../share/use-sharing";
 
 export function NoVisits({ page }: { page: Page }): ReactNode {
   const { copy } = useLinkSharing(page);
   const isLive = page.status === "published";
+  const mayManage = hasRight(page, useUser().id, "manage");
+  const publishing = mayManage
+    ? "Publish your page"
+    : `Ask ${page.ownerEmail} to publish this page`;
   return (
     <Card>
       <Row gap="md" align="start">
@@ -19,7 +25,7 @@ export function NoVisits({ page }: { page: Page }): ReactNode {
           <Text tone="muted">
             {isLive
               ? "Put this link in your bio. Visits show here within seconds."
-              : "Publish your page, and its visits will show here."}
+              : `${publishing}, and its visits will show here.`}
           </Text>
           {isLive && (
             <Text variant="label" selectable>
@@ -28,9 +34,8 @@ export function NoVisits({ page }: { page: Page }): ReactNode {
           )}
         </Stack>
       </Row>
-      {isLive ? (
-        <Button label="Copy link" icon="copy" onPress={copy} />
-      ) : (
+      {mayManage && isLive && <Button label="Copy link" icon="copy" onPress={copy} />}
+      {mayManage && !isLive && (
         <Button
           label="Open the editor"
           variant="secondary"

@@ -4,8 +4,8 @@ import { Group, ListRow, Stack, Tappable, Text } from "@fingerpost/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 
+import { openLink } from "../../lib/open-link";
 import { useUser } from "../../lib/session";
-import { openLink } from "../share/open-link";
 import { type Ranking, RankingCard } from "./ranking-card";
 
 interface Props {

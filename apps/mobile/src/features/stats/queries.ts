@@ -1,4 +1,4 @@
-import type { BlockStats, PageStats } from "@fingerpost/contract/routes/stats";
+import type { BlockStats, PageStats, RecentMove } from "@fingerpost/contract/routes/stats";
 import type { Range } from "@fingerpost/rules/stats/days";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
@@ -46,4 +46,15 @@ export function useBlockStats(
     enabled: useIsFocused(),
     refetchInterval: LIVE_EVERY_MS,
   });
+}
+
+export function useRecentMoves(id: string, range: Range): RecentMove[] {
+  const api = useApi();
+  const { data } = useQuery({
+    queryKey: ["stats", id, range, "moves"],
+    queryFn: ({ signal }) => api.listMoves({ params: { id }, query: { range }, signal }),
+    enabled: useIsFocused(),
+    refetchInterval: GLANCE_EVERY_MS,
+  });
+  return data?.moves ?? [];
 }

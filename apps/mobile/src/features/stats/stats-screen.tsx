@@ -1,6 +1,7 @@
 import type { PageStats } from "@fingerpost/contract/routes/stats";
 import { countChange, formatRate, percentage, rateChange } from "@fingerpost/rules/stats/rates";
 import { countOf } from "@fingerpost/rules/text";
+import { zoneName } from "@fingerpost/rules/zone-names";
 import { Row, Screen, Skeleton, Stat } from "@fingerpost/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -15,8 +16,9 @@ import { ExportButton } from "./export-button";
 import { NoVisits } from "./no-visits";
 import { Notes } from "./notes";
 import { Origins } from "./origins";
-import { usePageStats } from "./queries";
+import { usePageStats, useRecentMoves } from "./queries";
 import { RangePicker, useRange } from "./range-picker";
+import { RecentMoves } from "./recent-moves";
 import { figure, OVER_100_PERCENT } from "./wording";
 
 function Totals({ stats: { views, taps, previous } }: { stats: PageStats }): ReactNode {
@@ -42,11 +44,16 @@ function Totals({ stats: { views, taps, previous } }: { stats: PageStats }): Rea
   );
 }
 
-function footnotes({ allTime, notCounted, days }: PageStats, timeZone: string): string[] {
+function footnotes(
+  { allTime, notCounted, days, views, previous }: PageStats,
+  timeZone: string,
+): string[] {
+  const compared =
+    countChange(views, previous.views) && `Changes are against the ${days.length} days before. `;
   return [
     `All time: ${countOf(allTime.views, "view")}, ${countOf(allTime.taps, "tap")}`,
     `Not counted: ${countOf(notCounted.bots, "bot")}, ${countOf(notCounted.repeats, "repeat view")}`,
-    `Changes are against the ${days.length} days before. Days follow ${timeZone.replaceAll("_", " ")} time.`,
+    `${compared ?? ""}Days follow ${zoneName(timeZone)} time.`,
   ];
 }
 
@@ -55,10 +62,14 @@ export function StatsScreen(): ReactNode {
   const range = useRange();
   const { data: page } = usePage(pageId);
   const query = usePageStats(pageId, range);
+  const moves = useRecentMoves(pageId, range);
+  const openBlock = (blockId: string): void =>
+    router.push(`/pages/${pageId}/blocks/${blockId}?range=${range}`);
 
   return (
     <Screen
       title="Stats"
+      subtitle={page?.title}
       onBack={goToPages}
       banner={<RangePicker query={query} />}
       actions={page && query.data && <ExportButton slug={page.slug} stats={query.data} />}
@@ -71,10 +82,8 @@ export function StatsScreen(): ReactNode {
             {stats.allTime.views > 0 && (
               <ChartCard title="Visits" days={stats.days} series={["views", "taps"]} />
             )}
-            <BlocksCard
-              blocks={stats.blocks}
-              onOpen={(blockId) => router.push(`/pages/${pageId}/blocks/${blockId}?range=${range}`)}
-            />
+            <RecentMoves moves={moves} onOpen={openBlock} />
+            <BlocksCard blocks={stats.blocks} onOpen={openBlock} />
             {page && <Origins page={page} stats={stats} />}
             {page && <Notes lines={footnotes(stats, page.timeZone)} />}
           </>

@@ -13,9 +13,9 @@ interface Overlay {
 function overlayOf({ views, blocks }: PageStats): Overlay {
   if (views === 0)
     return { labels: undefined, caption: `No visits in the last ${USUAL_RANGE} days` };
-  const labels = blocks.map(({ blockId, seenRate, clickThroughRate }) => {
+  const labels = blocks.map(({ blockId, seenRate, clickThroughRate, viewsWhileShown }) => {
     const text = `Seen ${Math.round(seenRate)}% · Tapped ${formatRate(clickThroughRate)}`;
-    return [blockId, text];
+    return [blockId, viewsWhileShown > 0 ? text : "No views yet"];
   });
   return {
     labels: Object.fromEntries(labels),

@@ -1,5 +1,5 @@
 import type { Page } from "@fingerpost/rules/page";
-import { featureRefusal } from "@fingerpost/rules/plans";
+import { askOwner, featureRefusal } from "@fingerpost/rules/plans";
 import { hasRight } from "@fingerpost/rules/rights";
 import { EmptyState, Screen, Skeleton } from "@fingerpost/ui";
 import { router } from "expo-router";
@@ -46,7 +46,7 @@ function WebhookOrLock({ page }: { page: Page }): ReactNode {
   const reason = featureRefusal(page.plan, "webhooks");
   if (reason === null) return <WebhookSettings pageId={page.id} />;
   if (!hasRight(page, userId, "own")) {
-    return <EmptyState {...PURPOSE} message={`${reason} Ask whoever made the page to upgrade.`} />;
+    return <EmptyState {...PURPOSE} message={askOwner(reason, page.ownerEmail)} />;
   }
   const onPress = (): void => router.push({ pathname: "/plan", params: { reason } });
   return <EmptyState {...PURPOSE} message={reason} action={{ label: "See plans", onPress }} />;

@@ -22,6 +22,14 @@ function BookingFields({ form: { control }, page }: FieldsProps<BookingValues>):
       <PriceFields control={control} placeholder="Free" />
       {price.trim() !== "" && <PaymentsNotice page={page} />}
       <SlotFields control={control} page={page} />
+      <FormText
+        control={control}
+        name="note"
+        label="Note for those who book"
+        hint="Shown and e-mailed once they are booked. Say where to meet, and how to reach you."
+        multiline
+        optional
+      />
     </>
   );
 }
@@ -43,6 +51,7 @@ export const bookingKind = defineKind<"booking", BookingValues>({
       price: price ? formatAmount(price) : "",
       currency: config.currency ?? DEFAULT_CURRENCY,
       slots: freeSlots(config, serverNow()),
+      note: config.note ?? null,
     };
   },
   start: (page) => ({
@@ -51,6 +60,7 @@ export const bookingKind = defineKind<"booking", BookingValues>({
     price: "",
     currency: currencyOf(page),
     slots: [],
+    note: null,
   }),
   unfinished: { title: "Your booking" },
   summary: (config) =>

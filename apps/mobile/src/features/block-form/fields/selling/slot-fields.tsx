@@ -2,7 +2,7 @@ import type { Currency } from "@fingerpost/rules/currencies";
 import type { Page } from "@fingerpost/rules/page";
 import { formatSlot, weeklySlots } from "@fingerpost/rules/slots";
 import { zoneName } from "@fingerpost/rules/zone-names";
-import { Button, Card, Chip, DateTimeField, Row, Select } from "@fingerpost/ui";
+import { Button, Card, Chip, DateTimeField, Row, Select, Text } from "@fingerpost/ui";
 import { type ReactNode, useState } from "react";
 import { type Control, useController } from "react-hook-form";
 
@@ -15,6 +15,7 @@ export type BookingValues = {
   price: string;
   currency: Currency;
   slots: string[];
+  note: string | null;
 };
 
 const REPEATS = [1, 2, 4, 8, 12, 26].map((weeks) => ({
@@ -41,6 +42,8 @@ export function SlotFields({ control, page }: Props): ReactNode {
   const { field, fieldState } = useController({ control, name: "slots" });
   const [picked, setPicked] = useState<Picked>({ first: null, weeks: "1", added: [] });
   const now = serverNow();
+  const booked = field.value.filter((slot) => taken.has(slot));
+  const offered = field.value.filter((slot) => !taken.has(slot));
   const isPast = picked.first !== null && picked.first <= now;
 
   function pick(first: Date | null, weeks: string): void {
@@ -76,17 +79,24 @@ export function SlotFields({ control, page }: Props): ReactNode {
           onPress={() => setPicked({ ...picked, first: null, added: [] })}
         />
       )}
-      {field.value.length > 0 && (
+      {offered.length > 0 && (
         <Row wrap gap="xs" role="group" aria-label="Times on offer. Press one to remove it.">
-          {field.value.map((slot) => (
+          {offered.map((slot) => (
             <Chip
               key={slot}
               icon="x"
-              label={formatSlot(slot, timeZone, now) + (taken.has(slot) ? " · booked" : "")}
+              label={formatSlot(slot, timeZone, now)}
               onPress={() => field.onChange(field.value.filter((other) => other !== slot))}
             />
           ))}
         </Row>
+      )}
+      {booked.length > 0 && (
+        <Text variant="caption" tone="muted">
+          Booked or being paid for:{" "}
+          {booked.map((slot) => formatSlot(slot, timeZone, now)).join("; ")}. Bookings are cancelled
+          under Settings → Sales.
+        </Text>
       )}
     </Card>
   );
