@@ -31,7 +31,7 @@ for (const provider of ["Google", "Apple"]) {
     const twoStep = page.getByRole("switch", { name: "Two-step sign-in" });
     await twoStep.click();
     await continueWith(provider, page, newAddress());
-    await expect(page.getByText("That is another account")).toBeVisible();
+    await expect(page.getByText(`That isn't the ${provider} account`)).toBeVisible();
     await continueWith(provider, page, email);
     await expect(twoStep).toBeChecked();
 

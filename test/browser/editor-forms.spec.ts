@@ -7,6 +7,7 @@ import {
   editBlock,
   expectRows,
   expectSaved,
+  fromRowMenu,
   openBlock,
   rowOf,
   saveForm,
@@ -96,6 +97,25 @@ test("several lines pasted as a link's address make a link each", async ({ page,
   await expect.poll(storedTitles).toEqual([]);
 });
 
+test("a pasted list keeps its headings, and skips a link that the page has", async ({
+  page,
+  openEditor,
+}) => {
+  const mugs = {
+    type: "link",
+    config: { title: "Mugs", url: "https://example.com/mugs" },
+  } as const;
+  const { stored } = await openEditor([mugs]);
+  const list = "Classes:\nWheel - example.com/wheel\nCups - example.com/mugs\nglaze.example";
+  await page.evaluate((text) => navigator.clipboard.writeText(text), list);
+  await page.keyboard.press("Control+v");
+  await expect(page.getByText("Skipping 1 link that your page has already.")).toBeVisible();
+  await button(page, "Add 2 links").click();
+  await expectRows(page, ["Mugs", "Classes", "Wheel", "Glaze"]);
+  await expectSaved(page);
+  expect((await stored()).blocks[1]!.type).toBe("heading");
+});
+
 test("a Free page takes what fits of a list, and then adding opens Plan", async ({
   page,
   openEditor,
@@ -114,7 +134,7 @@ test("a Free page takes what fits of a list, and then adding opens Plan", async 
   await expect(page).toHaveURL(/\/plan\?reason=/);
 });
 
-test("a list that is too long for the plan leads to Plan, with what fits saved", async ({
+test("a list that is too long for the plan leads to Plan, and the rest waits", async ({
   page,
   openEditor,
 }) => {
@@ -124,6 +144,13 @@ test("a list that is too long for the plan leads to Plan, with what fits saved",
   await button(page, "Add what fits and see plans").click();
   await expect(page).toHaveURL(/\/plan\?reason=/);
   await expect.poll(storedTitles).toEqual([...numbered(19), "One"]);
+
+  await button(page, "Back").click();
+  await fromRowMenu(page, "Row 19", "Delete");
+  await button(page, "Add the rest").click();
+  await button(page, "Add 1 link").click();
+  await expect.poll(storedTitles).toEqual([...numbered(18), "One", "Two"]);
+  await expect(button(page, "Add the rest")).toBeHidden();
 });
 
 test("a schedule is read in the page's time zone, and its row says why it doesn't show", async ({

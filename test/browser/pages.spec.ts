@@ -92,7 +92,11 @@ test("the browser's Back button asks before losing what was typed", async ({
   await expect(page).toHaveURL(/\/settings$/);
 });
 
-test("a long list of pages can be searched", async ({ open, server, newDevice }) => {
+test("a long list of pages can be searched, and offers the last one opened", async ({
+  open,
+  server,
+  newDevice,
+}) => {
   const account = await server.signUp({ plan: "pro" });
   for (const title of ["Bowls", "Cups", "Jugs", "Plates", "Tiles", "Vases"]) {
     await makePage(account.api, { title });
@@ -101,6 +105,30 @@ test("a long list of pages can be searched", async ({ open, server, newDevice })
   await open("/", page);
   await page.getByRole("searchbox").fill(" JUG ");
   await expect(page.getByRole("button", { name: "visits today" })).toHaveText([/Jugs/]);
+
+  await page.getByRole("button", { name: "Jugs" }).click();
+  await page.getByRole("button", { name: "Back" }).click();
+  await page.getByRole("searchbox").clear();
+  const recent = page.getByRole("group", { name: "Recent pages" }).getByRole("button");
+  await expect(recent).toHaveText(["Jugs"]);
+  await recent.click();
+  await expect(page.getByRole("tab", { selected: true })).toHaveText("Editor");
+});
+
+test("shared pages are listed under their owner's address", async ({
+  page,
+  owner,
+  open,
+  server,
+}) => {
+  const client = await server.signUp({ plan: "premium" });
+  const { id } = await makePage(client.api, { title: "Bakery" });
+  await client.api.inviteMember({ params: { id }, body: { email: owner.email, role: "editor" } });
+  await makePage(owner.api, { title: "Mine" });
+  await open("/");
+  await expect(page.getByRole("main")).toContainText(
+    new RegExp(`Your pages.*Mine.*Shared by ${client.email}.*Bakery`),
+  );
 });
 
 test("New page opens Plan for a Free account that has its one page", async ({

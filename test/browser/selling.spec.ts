@@ -1,3 +1,5 @@
+import { text } from "node:stream/consumers";
+
 import type { Page } from "@playwright/test";
 
 import { booking, openShop, paidLink, PRICE, PRIVATE_URL, slotAt, tip } from "../support/shop";
@@ -54,6 +56,31 @@ test("a ₹199 product shows once payments are connected, and is paid only on th
   await page.reload();
   await expect(page.getByTestId("sale")).toContainText("Paid");
   await expectAccessible(page);
+});
+
+test("a product's form leads to Payments, and keeps what was typed", async ({
+  page,
+  openEditor,
+}) => {
+  const { storedTitles } = await openEditor([]);
+  await button(page, "Add block").click();
+  await choose(page, "Product");
+  await page.getByLabel("Name").fill("Recipe book");
+  await page.getByLabel("Price").fill("199");
+  await button(page, "Save and connect payments").click();
+  await expect(page.getByLabel("Key ID")).toBeVisible();
+  await expect.poll(storedTitles).toEqual(["Recipe book"]);
+});
+
+test("orders export as a spreadsheet", async ({ page, open, owner, server }) => {
+  const named = { ...paidLink, config: { ...paidLink.config, name: "=Lesson" } };
+  const shop = await openShop(server, { blocks: [named], seller: owner });
+  await shop.order();
+  await open(`/pages/${shop.page.id}/sales`);
+  const download = page.waitForEvent("download");
+  await button(page, "Export orders").click();
+  const [, row] = (await text(await (await download).createReadStream())).split("\r\n");
+  expect(row).toContain(`"'=Lesson","${shop.email}","199","INR","created","no"`);
 });
 
 test("with scripts off, a receipt waits for the provider and then gives the paid link", async ({
@@ -154,14 +181,17 @@ test("slots repeat weekly in the page's zone, and the preview leaves out a taken
   await expect(offered).toHaveCount(2);
 });
 
-test("an owner cancels a paid booking, which refunds it", async ({
+test("an owner cancels a paid booking, which refunds it, and stops offering its time", async ({
   page,
   open,
   owner,
   server,
   newDevice,
 }) => {
-  const shop = await openShop(server, { blocks: [booking(PRICE)], seller: owner });
+  const shop = await openShop(server, {
+    blocks: [booking({ ...PRICE, slots: [slotAt("18:00")] })],
+    seller: owner,
+  });
   const visitor = await newDevice();
   await openForm(visitor, shop.page.url, "Wheel class");
   await visitor.getByRole("radio").first().check();
@@ -172,9 +202,11 @@ test("an owner cancels a paid booking, which refunds it", async ({
   await open(`/pages/${shop.page.id}/sales`);
   await page.getByRole("radio", { name: "Bookings", exact: true }).click();
   await page.getByTestId("sale").filter({ hasText: "Confirmed" }).click();
+  await page.getByRole("checkbox", { name: "Offer this time again afterwards" }).click();
   await button(page, "Cancel booking").click();
   await button(page, "Cancel it").click();
   await expect(page.getByText("₹199 · Refunded")).toBeVisible();
   await visitor.reload();
   await expect(heading(visitor)).toHaveText("Refunded");
+  await expect.poll(shop.html).not.toContain(slotAt("18:00"));
 });

@@ -22,13 +22,15 @@ test("a changed slug serves the page, and the old link leads to it", async ({
   expect(await fetch(url)).toMatchObject({ status: 200, url: `${url}-b` });
 });
 
-test("the time zone is found by its city", async ({ page, owner, open }) => {
+test("the time zone is found by its country or city", async ({ page, owner, open }) => {
   const { id } = await makePage(owner.api);
   await open(`/pages/${id}/settings`);
   const row = page.getByRole("button", { name: "Time zone" });
   await expect(row).toContainText("UTC");
   await expectAccessible(page);
   await row.click();
+  await page.getByRole("searchbox").fill("india");
+  await expect(page.getByRole("radio").first()).toContainText("Asia/Kolkata");
   await page.getByRole("searchbox").fill("new york");
   await page.getByRole("radio", { name: "America/New York" }).click();
 

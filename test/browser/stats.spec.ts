@@ -94,7 +94,9 @@ test.describe("with two days of visits", () => {
   });
 
   test("a block's own screen shows what its move brought", async ({ page, server }) => {
-    await page.getByRole("button", { name: /^=Classes/ }).click();
+    await group(page, "Blocks")
+      .getByRole("button", { name: /^=Classes/ })
+      .click();
     const move = group(page, "Moved from 2nd to 1st");
     await expect(move).toContainText(
       /Before9\.8%4 of 41 views.*After50\.8%30 of 59 views.*Verdict on/,
@@ -106,6 +108,14 @@ test.describe("with two days of visits", () => {
     await expect(move).toContainText("Tapped more since the move", LIVE);
     await page.getByRole("button", { name: "Edit block" }).click();
     await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("=Classes");
+  });
+
+  test("a recent move is listed with its figures, and leads to its block", async ({ page }) => {
+    const move = group(page, "Recent moves").getByRole("button");
+    await expect(move).toHaveText(/^=Classes.*From 2nd to 1st · tapped 9\.8% → 50\.8%Verdict on/);
+    await expectAccessible(page);
+    await move.click();
+    await expect(group(page, "Moved from 2nd to 1st")).toBeVisible();
   });
 
   test("offline, the last figures stay with their time", async ({ page, context }) => {

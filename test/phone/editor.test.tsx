@@ -1,6 +1,6 @@
 import { blockTitle } from "@fingerpost/rules/block-types";
 import { act, fireEvent, screen, userEvent, waitFor, within } from "@testing-library/react-native";
-import { AccessibilityInfo, Dimensions } from "react-native";
+import { AccessibilityInfo, BackHandler, Dimensions, Modal } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
@@ -57,6 +57,7 @@ it("adds a link, hides it and publishes once it shows", async () => {
   await press(/^Link/);
   await press("Save");
   expect(await screen.findByText("URL can't be empty")).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith("URL can't be empty");
   await userEvent.paste(screen.getByLabelText("URL"), "youtube.com/@kiln");
   await press("Save");
   await expectStored(["YouTube"]);
@@ -132,4 +133,23 @@ it("queues an edit while offline, with Publish disabled, and sends it on reconne
   await setOnline(store, true);
   await screen.findByText("Draft · all changes saved");
   await expectStored(["On a train"]);
+});
+
+it("ends selecting at the system's Back, and stays in the Editor", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  await openEditor(["A", "B"]);
+  await press("Select blocks");
+  const newestFirst = listen.mock.calls.map(([, listener]) => listener).reverse();
+  act(() => void newestFirst.some((listener) => listener({} as never)));
+  expect(await screen.findByRole("button", { name: "More for A" })).toBeOnTheScreen();
+});
+
+it("goes from a row's menu to its form in one modal, since iOS would drop a second", async () => {
+  await openEditor(["A"]);
+  await press("More for A");
+  const modal = screen.UNSAFE_getByType(Modal).instance;
+  await press("Edit or schedule");
+  await screen.findByLabelText("URL");
+  expect(modal).not.toBeNull();
+  expect(screen.UNSAFE_getByType(Modal).instance === modal).toBe(true);
 });

@@ -16,6 +16,8 @@ type Edited = Page & {
 export const numbered = (count: number) =>
   Array.from({ length: count }, (_, index) => `Row ${index + 1}`);
 
+export const heading = (title: string) => ({ type: "heading", config: { title } }) as const;
+
 export const test = base.extend<{
   /** Makes a page of the owner's with these blocks, and opens its Editor. */
   openEditor(blocks: Options["blocks"], options?: Options): Promise<Edited>;
