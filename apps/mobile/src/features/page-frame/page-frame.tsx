@@ -5,9 +5,12 @@ import type { ReactNode } from "react";
 import { renderScene } from "../app-frame/scene";
 import { renderBesidePreview } from "./beside-preview";
 import { renderTabBar } from "./tab-bar";
+import { usePageId } from "../../lib/page-id";
+import { useWindowTitle } from "./use-window-title";
 
 export function PageFrame(): ReactNode {
   const isWide = useIsWide();
+  useWindowTitle(usePageId());
   return (
     <AboveTabBar value={!isWide}>
       <Tabs

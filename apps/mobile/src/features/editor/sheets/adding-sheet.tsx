@@ -32,7 +32,7 @@ export function AddingSheet({ step, page, editor }: Props): ReactNode {
   function add(blocks: NewBlock[]): void {
     close();
     editor.search(null);
-    editor.reveal(editor.edits.add(blocks, spot)[0]);
+    editor.reveal(editor.edits.add(blocks, spot).at(-1));
     announce(`Added ${nameOf(blocks)}`);
   }
 
