@@ -85,3 +85,22 @@ test("links are ordered by taps within their sections", async ({ page, openEdito
   await choose(page, "Order each section by taps");
   await expect.poll(made.storedTitles).toEqual(["Shop", "B", "A", "Learn", "D", "C"]);
 });
+
+test("steps, copies and selections treat a folded section as one row", async ({
+  page,
+  openEditor,
+}) => {
+  const { storedTitles } = await openEditor(SECTIONS);
+  await button(page, "Fold Learn").click();
+  await handleOf(page, "B").press("ArrowDown");
+  await expectRows(page, ["Shop", "A", "Learn", "B"]);
+  await fromRowMenu(page, "B", "Move up");
+  await fromRowMenu(page, "Learn", "Duplicate");
+  await expect.poll(storedTitles).toEqual(["Shop", "A", "B", "Learn", "C", "D", "Learn"]);
+
+  await fromRowMenu(page, "A", "Select");
+  await button(page, "Fold Shop").click();
+  await expect(page.getByText("0 selected")).toBeVisible();
+  await page.getByRole("checkbox", { name: "Select Shop" }).click();
+  await expect(page.getByText("3 selected")).toBeVisible();
+});

@@ -92,7 +92,15 @@ test("deleting an account refunds the bookings on all its pages before its keys 
   expect(await cancellations(priced.email)).toEqual(Array(2).fill("Classes has cancelled"));
 });
 
-test("a visitor who comes back from the pay page resumes their hold, and nobody else does", async () => {
+test("an account that can't be deleted during an outage keeps its bookings", async () => {
+  const shop = await shopOf(booking(PRICE));
+  await pay(await shop.book());
+  provider.conditions.isDown = true;
+  await expect(shop.api.deleteAccount()).rejects.toThrow("must be refunded");
+  expect(await shop.bookings()).toMatchObject([{ status: "confirmed" }]);
+});
+
+test("the same form resumes its hold, while the page offers that time at that price", async () => {
   const shop = await shopOf(booking(PRICE));
   const form = { pageId: shop.page.id, blockId: shop.page.blocks[0].id, name: "Ada" };
   const post = (email: string) =>
@@ -111,6 +119,13 @@ test("a visitor who comes back from the pay page resumes their hold, and nobody 
 
   server.clock.advance(10 * MINUTE_MS);
   expect(await payUrlFor(shop.email)).not.toBe(first);
+
+  const params = { ...shop.params, blockId: form.blockId };
+  await shop.api.unpublishPage({ params: shop.params });
+  expect(await payUrlFor(shop.email)).toBeNull();
+  await shop.api.publishPage({ params: shop.params });
+  await shop.api.changeBlock({ params, body: { config: { amountMinor: 9900 } } });
+  expect((await post(shop.email)).status).toBe(409);
 });
 
 test("cancelling without a payment account promises no refund, and asks the seller for one", async () => {

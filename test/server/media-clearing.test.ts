@@ -2,6 +2,7 @@ import type { Api } from "@fingerpost/contract/client";
 import { uploadFile } from "@fingerpost/dev/seed/pictures";
 import { DAY_MS } from "@fingerpost/rules/time";
 import { clearUnusedPictures } from "@fingerpost/server/media/clear";
+import { liftTakeDown, takeDown } from "@fingerpost/server/public-page/take-down";
 import { expect, test } from "vitest";
 
 import { plainPicture } from "../support/pictures";
@@ -78,4 +79,15 @@ test("what an editor put on someone's page outlives the editor's account", async
 
   await owner.api.deletePage({ params });
   expect(await stillThere(...given)).toEqual([false, false]);
+});
+
+test("a take-down hides the page's own pictures until it is lifted, and no borrowed one", async () => {
+  const { api } = await server.signUp();
+  const [own, borrowed] = [await upload(api), await upload((await server.signUp()).api)];
+  const { id } = await makePage(api, { blocks: [photo(own), photo(borrowed)], published: true });
+  expect(await stillThere(own, borrowed)).toEqual([true, true]);
+  await takeDown(server.context, id);
+  expect(await stillThere(own, borrowed)).toEqual([false, true]);
+  await liftTakeDown(server.context, id);
+  expect(await stillThere(own)).toEqual([true]);
 });

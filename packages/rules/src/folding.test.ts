@@ -19,6 +19,7 @@ it("folds a section into its heading, and opens it again", () => {
 it("hides no block that joins a folded section, leaves it, or loses its heading", () => {
   const tucked = withFolded(new Map(), pageOf("aBcdEf"), ["B"]);
   expect(rowsOf("BcdaEf", tucked)).toEqual([..."BaEf"]);
+  expect(rowsOf("BcadEf", tucked)).toEqual([..."BcadEf"]);
   expect(rowsOf("aBcEdf", tucked)).toEqual([..."aBEdf"]);
   expect(rowsOf("acdEf", tucked)).toEqual([..."acdEf"]);
 });

@@ -1,23 +1,12 @@
-import type { BlockType } from "./block-types";
-
-type Listed = { id: string; type: BlockType };
+import { type Destination, planMove } from "./ordering";
+import type { Placed } from "./places";
+import { type Listed, sectionsOf } from "./sections";
 
 /**
  * The heading under which each block was folded away. A block that joins the section later is not in
  * it, so nothing goes out of sight by being added or moved.
  */
 export type Tucked = ReadonlyMap<string, string>;
-
-/** The ids of the blocks under each heading, down to the next. */
-export function sectionsOf(blocks: readonly Listed[]): Map<string, string[]> {
-  const sections = new Map<string, string[]>();
-  let section: string[] = [];
-  for (const { id, type } of blocks) {
-    if (type === "heading") sections.set(id, (section = []));
-    else section.push(id);
-  }
-  return sections;
-}
 
 export function withFolded(
   tucked: Tucked,
@@ -46,14 +35,18 @@ export function foldedList<Block extends Listed>(
   blocks: readonly Block[],
   tucked: Tucked,
 ): FoldedList<Block> {
-  const list: FoldedList<Block> = { rows: [], under: new Map() };
-  for (const block of blocks) {
-    const heading = tucked.get(block.id);
-    if (heading === undefined || heading !== list.rows.at(-1)?.id) list.rows.push(block);
-    else if (list.under.has(heading)) list.under.get(heading)?.push(block.id);
-    else list.under.set(heading, [block.id]);
+  const under = new Map<string, string[]>();
+  for (const [heading, ids] of sectionsOf(blocks)) {
+    const own = ids.filter((id) => tucked.get(id) === heading);
+    // A block that has come between them opens the section.
+    if (own.length > 0 && own.at(-1) === ids[own.length - 1]) under.set(heading, own);
   }
-  return list;
+  const unseen = unseenIn({ under });
+  return { rows: blocks.filter(({ id }) => !unseen.has(id)), under };
+}
+
+function unseenIn({ under }: Pick<FoldedList<Listed>, "under">): Set<string> {
+  return new Set([...under.values()].flat());
 }
 
 /** The ids of all the blocks that these rows stand for. */
@@ -71,4 +64,19 @@ export function indexOnPage(
   const stays = (id: string): boolean => !moving.has(id);
   const above = list.rows.map(({ id }) => id).filter(stays);
   return blocksOfRows(list, above.slice(0, rowsAbove)).filter(stays).length;
+}
+
+/** A step that would end inside a folded section goes on past it. */
+export function pastFolds(
+  list: FoldedList<Listed>,
+  blocks: readonly (Listed & Placed)[],
+  movingIds: readonly string[],
+  to: Destination,
+): Destination {
+  const step = (to === "up" || to === "down") && planMove(blocks, movingIds, to);
+  if (!step) return to;
+  const [moving, unseen] = [new Set(movingIds), unseenIn(list)];
+  const isRow = blocks.filter(({ id }) => !moving.has(id)).map(({ id }) => !unseen.has(id));
+  const gaps = [...isRow, true];
+  return to === "up" ? gaps.lastIndexOf(true, step.index) : gaps.indexOf(true, step.index);
 }

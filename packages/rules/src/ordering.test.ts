@@ -1,8 +1,10 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { type Destination, landmarksFor, planMove, sameGap, sectionOf } from "./ordering";
+import { foldedList, pastFolds, withFolded } from "./folding";
+import { type Destination, landmarksFor, planMove, sameGap } from "./ordering";
 import { byPlace, placesAt } from "./places";
+import { sectionOf } from "./sections";
 
 /** One block a letter. Capitals are headings. */
 function pageOf(letters: string) {
@@ -51,6 +53,7 @@ describe("a move", () => {
     ["zAbcDef", "Def", "up", "zDefAbc"],
     ["zAbcDef", "Abc", "up", "AbczDef"],
     ["AbCdeFg", "Ab", "down", "CdeAbFg"],
+    ["AbcDeFg", "DeFg", "up", "DeFgAbc"],
     ["AbcDef", "D", "up", "AbDcef"],
   ])("on %s of %s to %s gives %s", (page, ids, to, result) => {
     expect(lettersOf(moved(pageOf(page), ids, to))).toBe(result);
@@ -133,4 +136,16 @@ it("puts a block under any heading, and a section above one", () => {
     landmarksFor(blocks, [...ids]).map(({ index }) => lettersOf(moved(blocks, ids, index)));
   expect(outcomes("e")).toEqual(["aBecDFg", "aBcDeFg", "aBcDFeg"]);
   expect(outcomes("Fg")).toEqual(["aFgBcDe", "aBcFgDe"]);
+});
+
+it.each<[string, string, Destination, string]>([
+  ["A", "D", "up", "DAbcef"],
+  ["D", "c", "down", "AbDefc"],
+  ["A", "e", "up", "AbceDf"],
+  ["D", "b", "down", "AcbDef"],
+  ["AD", "Abc", "down", "DefAbc"],
+])("with %s folded, %s steps %s to give %s", (folded, ids, to, result) => {
+  const blocks = pageOf("AbcDef");
+  const list = foldedList(blocks, withFolded(new Map(), blocks, [...folded]));
+  expect(lettersOf(moved(blocks, ids, pastFolds(list, blocks, [...ids], to)))).toBe(result);
 });

@@ -6,13 +6,6 @@ type Ordered = Placed & { type: BlockType };
 /** A step, an end of the page, or the index at which the first moved block lands. */
 export type Destination = "top" | "up" | "down" | "bottom" | number;
 
-/** A heading and the blocks under it, down to the next heading. Any other block stands alone. */
-export function sectionOf(blocks: readonly Ordered[], id: string): string[] {
-  const start = blocks.findIndex((block) => block.id === id);
-  if (blocks[start]?.type !== "heading") return [id];
-  return blocks.slice(start, nextHeading(blocks, start)).map((block) => block.id);
-}
-
 function nextHeading(blocks: readonly Ordered[], after: number): number {
   const index = blocks.findIndex((block, at) => at > after && block.type === "heading");
   return index === -1 ? blocks.length : index;
@@ -31,11 +24,10 @@ function landingIndex(blocks: readonly Ordered[], moving: string[], to: Destinat
   if (to === "top") return 0;
   if (to === "bottom") return blocks.length;
 
-  const [firstId = ""] = moving;
-  const first = blocks.findIndex((block) => block.id === firstId);
+  const first = blocks.findIndex((block) => block.id === moving[0]);
   const last = blocks.findIndex((block) => block.id === moving.at(-1));
   // A section steps over its whole neighbour, since a step of one row would split that in two.
-  const isSection = moving.length > 1 && sectionOf(blocks, firstId).join() === moving.join();
+  const isSection = moving.length > 1 && blocks[first]?.type === "heading";
   if (to === "up") return isSection ? previousHeading(blocks, first) : first - 1;
   return (isSection ? nextHeading(blocks, last + 1) : last + 2) - moving.length;
 }
@@ -65,18 +57,18 @@ export function planMove(
   return { ids, index, places: placesAt(blocks, ids, index, random) };
 }
 
-/** The headings by which blocks can be put: a section goes above one, and anything else under it. */
+/** The headings by which blocks can be put: a heading goes above one, and anything else under it. */
 export function landmarksFor<Block extends Ordered>(
   blocks: readonly Block[],
   chosenIds: readonly string[],
 ): { heading: Block; side: "above" | "under"; index: number }[] {
   const chosen = new Set(chosenIds);
-  const isSection = blocks.find(({ id }) => chosen.has(id))?.type === "heading";
+  const isHeaded = blocks.find(({ id }) => chosen.has(id))?.type === "heading";
   return blocks
     .filter(({ id }) => !chosen.has(id))
     .flatMap((heading, index) => {
       if (heading.type !== "heading") return [];
-      return { heading, side: isSection ? "above" : "under", index: index + (isSection ? 0 : 1) };
+      return { heading, side: isHeaded ? "above" : "under", index: index + (isHeaded ? 0 : 1) };
     });
 }
 

@@ -8,7 +8,6 @@ import type { PastedLink } from "./pasted-links";
 export function pastedBlocks(
   links: readonly PastedLink[],
   page: readonly BlockContent[],
-  { withHeadings }: { withHeadings: boolean },
 ): BlockContent[] {
   const urls = new Set(page.map(({ type, config }) => type === "link" && config.url));
   const headings = new Set(page.map(({ type, config }) => type === "heading" && config.title));
@@ -16,7 +15,7 @@ export function pastedBlocks(
   let waitingHeading: string | undefined;
 
   for (const { heading, ...config } of links) {
-    if (heading) waitingHeading = withHeadings && !headings.has(heading) ? heading : undefined;
+    if (heading) waitingHeading = headings.has(heading) ? undefined : heading;
     if (urls.has(config.url)) continue;
     if (waitingHeading) blocks.push({ type: "heading", config: { title: waitingHeading } });
     waitingHeading = undefined;

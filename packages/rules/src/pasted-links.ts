@@ -66,24 +66,35 @@ function readLine(line: string): { line: string; urls: string[]; title: string |
   return { line, urls, title: isRefused ? undefined : titleSchema.safeParse(words).data };
 }
 
+const LIKE_AN_ID = /\d\p{L}|\p{L}\d|\p{Ll}\p{Lu}|^\d+$/u;
+
 /** "Rye starter" for …/rye-starter.html. */
 function titleFromPath(url: string): string | undefined {
   const name =
     /[^/]\/(?:[^?#]*\/)?([\p{L}\p{M}\d_-]+)(?:\.\w+)?\/?(?:[?#]|$)/u.exec(url)?.[1] ?? "";
+  if (LIKE_AN_ID.test(name)) return undefined;
   const words = name.replace(/[_-]+/g, " ").trim();
   return titleSchema.safeParse(words.charAt(0).toUpperCase() + words.slice(1)).data;
 }
 
-/** Links without a title get their site's name, or their path's where that would repeat. */
+function repeated(names: (string | undefined)[]): Set<string | undefined> {
+  const seen = new Set<string | undefined>();
+  return new Set(names.filter((name) => seen.size === seen.add(name).size));
+}
+
+/** Links without a title get their site's name, or their path's where only that tells them apart. */
 function withTitles(links: (Omit<PastedLink, "title"> & { title?: string })[]): PastedLink[] {
-  const sites = links.map(({ title, url }) => (title ? null : suggestedTitle(url)));
-  const uses = new Map<string | null, number>();
-  for (const site of sites) uses.set(site, (uses.get(site) ?? 0) + 1);
-  return links.map((link, index) => {
-    const site = sites[index] ?? "";
-    const own = uses.get(site) === 1 ? undefined : titleFromPath(link.url);
-    return { ...link, title: link.title ?? own ?? site };
-  });
+  const untitled = links.filter(({ title }) => !title).map(({ url }) => url);
+  const [sites, paths] = [
+    repeated(untitled.map(suggestedTitle)),
+    repeated(untitled.map(titleFromPath)),
+  ];
+
+  function titleFor(url: string): string {
+    const [site, path] = [suggestedTitle(url), titleFromPath(url)];
+    return path && sites.has(site) && !paths.has(path) ? path : site;
+  }
+  return links.map((link) => ({ ...link, title: link.title ?? titleFor(link.url) }));
 }
 
 /**
@@ -91,11 +102,14 @@ function withTitles(links: (Omit<PastedLink, "title"> & { title?: string })[]): 
  * the site's name. Lines that gave nothing come back in `skipped`, so none is lost unseen.
  */
 export function pastedLinks(text: string): { links: PastedLink[]; skipped: string[] } {
-  const lines = cleanText(text)
+  const typed = cleanText(text)
     .split("\n")
-    .map((typed) => typed.trim().replace(LIST_MARK, ""))
-    .filter(Boolean)
-    .map(readLine);
+    .map((line) => line.trim());
+  const lines = typed.flatMap((line, index) => {
+    if (!line) return [];
+    const marks = { isHeading: /^#+\s/.test(line), endsParagraph: !typed[index + 1] };
+    return { ...readLine(line.replace(LIST_MARK, "")), ...marks };
+  });
   const unused = new Set(lines.filter(({ urls }) => urls.length === 0));
   const isBare = (index: number): boolean => lines[index]?.urls.length === 1 && !lines[index].title;
 
@@ -104,10 +118,11 @@ export function pastedLinks(text: string): { links: PastedLink[]; skipped: strin
     return line?.title && unused.delete(line) ? line.title : undefined;
   }
 
-  const links = lines.flatMap(({ urls, title }, index) => {
+  const links = lines.flatMap(({ urls, title, endsParagraph }, index) => {
     if (urls.length === 0) return [];
     // Words above several bare addresses name them all.
-    const above = isBare(index) && !isBare(index + 1) ? takeWords(index - 1) : undefined;
+    const isAlone = isBare(index) && (endsParagraph || !isBare(index + 1));
+    const above = isAlone && !lines[index - 1]?.isHeading ? takeWords(index - 1) : undefined;
     const heading = takeWords(index - (above ? 2 : 1));
     return urls.map((url, nth) => ({
       url,

@@ -8,8 +8,7 @@ import { queueJob } from "../jobs/job";
 import { queueMail } from "../mail/queue";
 import { removePages } from "../pages/delete-pages";
 import { lockAccount } from "../pages/versions";
-import { cancelUpcomingBookings } from "../selling/cancel-bookings";
-import { closeOpenOrders } from "../selling/closing";
+import { windUpSales } from "../selling/wind-up";
 import { revokeAppleGrant } from "./apple";
 import type { Caller } from "./authenticate";
 
@@ -21,17 +20,12 @@ const REVOKE_BY_HAND =
 
 /** Foreign keys take the account's other rows with it. */
 export async function deleteAccount(context: Context, { userId, email }: Caller): Promise<void> {
-  const { db } = context;
-  const owned = { ownerId: userId };
-  // Refunds need the payment keys, so they go first.
-  await db.transaction((transaction) => cancelUpcomingBookings(context, transaction, owned));
-  await closeOpenOrders(context, { sellerId: userId });
-
-  await db.transaction(async (transaction) => {
+  await windUpSales(context, userId);
+  await context.db.transaction(async (transaction) => {
     await lockAccount(transaction, userId);
     // Ahead of the pages, so that a booking paid a moment ago is promised no refund from us.
     await transaction.delete(paymentAccounts).where(eq(paymentAccounts.userId, userId));
-    await removePages(context, transaction, owned);
+    await removePages(context, transaction, { ownerId: userId });
     const appleLogins = await transaction
       .select({ sealedGrant: logins.refreshToken })
       .from(logins)

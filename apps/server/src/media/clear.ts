@@ -3,24 +3,10 @@ import { DAY_MS } from "@fingerpost/rules/time";
 import { type SQL, sql } from "drizzle-orm";
 
 import type { Job } from "../jobs/job";
+import { usedBy } from "./uses";
 
 /** Time for a form to be saved, or for a change of picture to be undone. */
 const KEPT_UNUSED_MS = 7 * DAY_MS;
-
-/**
- * The id of each picture that the chosen pages use, with that page's owner. It reads every part of
- * every block, deleted ones too, so a new kind of block needs nothing here and Undo loses nothing.
- */
-function usedBy(chosen: SQL): SQL {
-  return sql`
-    select (regexp_matches(content, '/media/([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})', 'g'))[1]::uuid as id,
-      owner_id
-    from (
-      select concat(avatar_url, background) as content, owner_id from pages where ${chosen}
-      union all
-      select config::text, owner_id from blocks join pages on pages.id = page_id where ${chosen}
-    ) as contents`;
-}
 
 /**
  * Removes the pictures of an account's pages that are about to be deleted, but for those on another

@@ -1,6 +1,7 @@
 import { pictureFiles, pictures } from "@fingerpost/database/schema/media";
+import { pages } from "@fingerpost/database/schema/pages";
 import { pictureId, pictureSize, type PictureWidth } from "@fingerpost/rules/media";
-import { and, eq, sql } from "drizzle-orm";
+import { and, eq, isNull, sql } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 
 import { createBatcher } from "../batcher";
@@ -8,16 +9,17 @@ import { type Context, perServer } from "../context";
 
 const MAX_CACHE_BYTES = 32 * 1024 * 1024;
 
-/** Asked on every request, so that no process goes on serving a picture that was deleted. */
-const storedBytesOf = perServer(({ db }) => {
+/** Asked on every request, so that no process goes on serving what was deleted or taken down. */
+const stampOf = perServer(({ db }) => {
   const query = db
-    .select({ id: pictures.id, storedBytes: pictures.storedBytes })
+    .select({ id: pictures.id, wantedAt: pictures.wantedAt })
     .from(pictures)
-    .where(sql`${pictures.id} = any(${sql.placeholder("ids")})`)
-    .prepare("stored_pictures");
+    .leftJoin(pages, eq(pages.id, pictures.pageId))
+    .where(and(sql`${pictures.id} = any(${sql.placeholder("ids")})`, isNull(pages.takenDownAt)))
+    .prepare("served_pictures");
   return createBatcher(async (ids: string[]) => {
     const rows = await query.execute({ ids: [...new Set(ids)] });
-    const byId = new Map(rows.map(({ id, storedBytes }) => [id, storedBytes]));
+    const byId = new Map(rows.map(({ id, wantedAt }) => [id, wantedAt.getTime()]));
     return ids.map((id) => byId.get(id));
   });
 });
@@ -49,9 +51,9 @@ export async function readPicture(
   wanted: PictureWidth,
 ): Promise<Buffer | undefined> {
   const id = pictureId(url);
-  const storedBytes = id && (await storedBytesOf(context)(id));
-  if (!storedBytes) return undefined;
+  const stamp = id && (await stampOf(context)(id));
+  if (!stamp) return undefined;
   const width = Math.min(wanted, pictureSize(url).width);
   // Devices choose ids, so a deleted picture's can come back with other content.
-  return filesOf(context).fetch(`${id} ${storedBytes} ${width}`, { context: { id, width } });
+  return filesOf(context).fetch(`${id} ${stamp} ${width}`, { context: { id, width } });
 }

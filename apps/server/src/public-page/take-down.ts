@@ -6,6 +6,7 @@ import { eq } from "drizzle-orm";
 
 import type { Context } from "../context";
 import { queueMail } from "../mail/queue";
+import { tiePicturesTo } from "../media/uses";
 import type { PageRow } from "../pages/rows";
 import { lockPage, raiseVersion } from "../pages/versions";
 import { StartError } from "../start-error";
@@ -43,6 +44,7 @@ export function takeDown({ db, settings, now }: Operator, name: string): Promise
       { pageId: id },
       { takenDownAt: now(), status: status === "draft" ? status : "unpublished" },
     );
+    await tiePicturesTo(transaction, id);
     await queueMail(transaction, {
       to: ownerEmail,
       replyTo: settings.REPORT_EMAIL,

@@ -2,9 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import { ApiError } from "@fingerpost/contract/errors";
 import type { NewBooking } from "@fingerpost/contract/routes/selling";
-import { blocks } from "@fingerpost/database/schema/pages";
 import { type BookingRow, bookings, orders } from "@fingerpost/database/schema/selling";
 import { bookingPrice } from "@fingerpost/rules/blocks/booking";
+import type { Money } from "@fingerpost/rules/money";
 import { formatBookedTime, freeSlots, HOLD_MINUTES, slotEndOf } from "@fingerpost/rules/slots";
 import { MINUTE_MS, timeZoneSchema } from "@fingerpost/rules/time";
 import { and, eq } from "drizzle-orm";
@@ -44,7 +44,44 @@ function store(context: Context, booking: BookingRow): Promise<void> {
   });
 }
 
-export async function createBooking(context: Context, wanted: NewBooking): Promise<Booked> {
+/** The hold that the same request made before, at the same price. */
+async function findHold(
+  context: Context,
+  pageId: string,
+  wanted: NewBooking,
+  price: Money,
+): Promise<Booked | undefined> {
+  const [held] = await context.db
+    .select({ id: bookings.id, token: bookings.receiptToken, payUrl: orders.payUrl })
+    .from(bookings)
+    .innerJoin(orders, eq(orders.bookingId, bookings.id))
+    .where(
+      and(
+        eq(bookings.pageId, pageId),
+        eq(bookings.blockId, wanted.blockId),
+        eq(bookings.slotStart, new Date(wanted.slotStart)),
+        eq(bookings.name, wanted.name),
+        eq(bookings.email, wanted.email),
+        eq(orders.amountMinor, price.amountMinor),
+        eq(orders.currency, price.currency),
+        isHeldAt(context.now()),
+      ),
+    );
+  if (!held) return undefined;
+  return {
+    id: held.id,
+    status: "held",
+    receiptUrl: receiptUrlOf(context, held.token),
+    payUrl: held.payUrl,
+  };
+}
+
+/** With `mayResume`, a visitor who comes back from the pay page keeps their own hold. */
+export async function createBooking(
+  context: Context,
+  wanted: NewBooking,
+  { mayResume }: { mayResume: boolean },
+): Promise<Booked> {
   const { blockId, slotStart, name, email } = wanted;
   const live = await findLiveBlock(context, blockId, ["booking"]);
   if (!live) throw notOffered();
@@ -59,6 +96,9 @@ export async function createBooking(context: Context, wanted: NewBooking): Promi
 
   const price = bookingPrice(config);
   requireShownPrice(wanted, price);
+  const held = mayResume && price && (await findHold(context, page.id, wanted, price));
+  if (held) return held;
+
   const [id, receiptToken] = [randomUUID(), newReceiptToken()];
   const booking: BookingRow = {
     id,
@@ -96,31 +136,4 @@ export async function createBooking(context: Context, wanted: NewBooking): Promi
     await context.db.transaction((transaction) => releaseBooking(transaction, booking));
     throw error;
   }
-}
-
-/** The pay page of the hold that this very request made before, while that hold lasts. */
-async function heldPayUrl(context: Context, wanted: NewBooking): Promise<string | undefined> {
-  const [held] = await context.db
-    .select({ payUrl: orders.payUrl })
-    .from(bookings)
-    .innerJoin(blocks, eq(blocks.pageId, bookings.pageId))
-    .innerJoin(orders, and(eq(orders.bookingId, bookings.id), eq(orders.blockId, blocks.id)))
-    .where(
-      and(
-        eq(blocks.id, wanted.blockId),
-        eq(bookings.slotStart, new Date(wanted.slotStart)),
-        eq(bookings.name, wanted.name),
-        eq(bookings.email, wanted.email),
-        isHeldAt(context.now()),
-      ),
-    );
-  return held?.payUrl;
-}
-
-/** Gives where the visitor goes next. One who comes back from the pay page keeps their own hold. */
-export async function bookFromPage(context: Context, wanted: NewBooking): Promise<string> {
-  const resumed = await heldPayUrl(context, wanted);
-  if (resumed) return resumed;
-  const { payUrl, receiptUrl } = await createBooking(context, wanted);
-  return payUrl ?? receiptUrl;
 }

@@ -3,7 +3,7 @@ import { formatMoney } from "@fingerpost/rules/money";
 import { formatBookedTime } from "@fingerpost/rules/slots";
 
 import { calendarFile } from "./calendar";
-import { deliveryOf, type Sale } from "./sale";
+import { buyersDelivery, deliveryOf, type Sale } from "./sale";
 
 type Lines = (string | false | null | undefined)[];
 
@@ -53,11 +53,9 @@ function withCalendar(sale: Sale, status: "CONFIRMED" | "CANCELLED", mails: Mail
 }
 
 export function confirmedMails(sale: Sale): Mail[] {
-  const { order, booking, pageTitle } = sale;
-  // Anyone can pay a test order, so what it would deliver goes to the seller alone.
-  const delivery = deliveryOf(sale);
-  const given = !order?.isTest && delivery;
-  const withheld = order?.isTest && delivery && `A real buyer would now get:\n${delivery}`;
+  const { booking, pageTitle } = sale;
+  const [delivery, given] = [deliveryOf(sale), buyersDelivery(sale)];
+  const withheld = delivery && !given && `A real buyer would now get:\n${delivery}`;
   if (booking) {
     return withCalendar(sale, "CONFIRMED", [
       ...toBuyer(sale, ["Booked", `Your booking with ${pageTitle} is confirmed.`, given]),

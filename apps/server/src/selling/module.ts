@@ -3,7 +3,7 @@ import type { Module } from "../module";
 import { limitPublicWrites } from "../visits/rate-limits";
 import { visitorOf } from "../visits/visitor";
 import { takenRanges } from "./availability";
-import { bookFromPage, createBooking } from "./bookings";
+import { createBooking } from "./bookings";
 import { cancelBooking } from "./cancel-bookings";
 import { connectPayments, disconnectPayments, paymentSetup } from "./connect";
 import { listBookings, listOrders } from "./lists";
@@ -43,9 +43,9 @@ export const sellingModule: Module = {
       "createBooking",
       async ({ body, request, reply }) => {
         limitPublicWrites(context, visitorOf(context, request, body.blockId));
-        return isFormPost(request)
-          ? reply.redirect(await bookFromPage(context, body), 303)
-          : createBooking(context, body);
+        const isForm = isFormPost(request);
+        const booked = await createBooking(context, body, { mayResume: isForm });
+        return isForm ? reply.redirect(booked.payUrl ?? booked.receiptUrl, 303) : booked;
       },
       fromThePage,
     );

@@ -35,11 +35,16 @@ export function deliveryOf({ order, booking }: Sale): string | null {
   return (order && order.blockType !== "booking" ? order.delivery : booking?.note) ?? null;
 }
 
-/** The delivery while the buyer may have it. Anyone can pay a test order, so that gives nothing. */
+/** Anyone can pay a test order, so that gives its buyer nothing. */
+export function buyersDelivery(sale: Sale): string | null {
+  return sale.order?.isTest ? null : deliveryOf(sale);
+}
+
+/** The buyer's delivery while the sale stands. */
 export function earnedDelivery(sale: Sale): string | null {
   const { order, booking } = sale;
-  const isPaid = !order || (order.status === "paid" && !order.isTest && !order.refundDue);
-  return isPaid && (!booking || booking.status === "confirmed") ? deliveryOf(sale) : null;
+  const isPaid = !order || (order.status === "paid" && !order.refundDue);
+  return isPaid && (!booking || booking.status === "confirmed") ? buyersDelivery(sale) : null;
 }
 
 export function newReceiptToken(): string {

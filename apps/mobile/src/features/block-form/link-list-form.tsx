@@ -40,10 +40,12 @@ export function LinkListForm({
   const [withHeadings, setWithHeadings] = useState(true);
   const [hasTried, setTried] = useState(false);
   const { links, skipped } = useMemo(() => pastedLinks(text), [text]);
-  const wanted = pastedBlocks(links, page.blocks, { withHeadings });
-  const fitting = wanted.slice(0, room.blocks);
+  const offered = pastedBlocks(links, page.blocks);
+  const wanted = offered.filter(({ type }) => withHeadings || type === "link");
+  const endsOnHeading = wanted[room.blocks - 1]?.type === "heading";
+  const fitting = wanted.slice(0, room.blocks - Number(endsOnHeading));
   const counts = {
-    headings: links.filter(({ heading }) => heading).length,
+    headings: offered.length - countLinks(offered),
     present: links.length - countLinks(wanted),
     fitting: countLinks(fitting),
     left: countLinks(wanted.slice(room.blocks)),

@@ -59,9 +59,9 @@ export class BlockEdits {
     return ids;
   }
 
-  duplicate(block: Block): string[] {
+  duplicate(block: Block, spot: Spot): string[] {
     const { type, config, hidden } = block;
-    return this.add([{ type, config, hidden, ...scheduleOf(block) } as NewBlock], { below: block });
+    return this.add([{ type, config, hidden, ...scheduleOf(block) } as NewBlock], spot);
   }
 
   /** `opened` is the block as its form first showed it. */

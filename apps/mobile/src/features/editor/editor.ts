@@ -1,10 +1,11 @@
 import type { BlockType } from "@fingerpost/rules/block-types";
 import type { FoldedList } from "@fingerpost/rules/folding";
+import type { Destination } from "@fingerpost/rules/ordering";
 import type { Block } from "@fingerpost/rules/page";
 import type { FieldValues } from "react-hook-form";
 
 import type { Preset } from "../block-form/block-kind";
-import type { BlockEdits, Spot } from "./block-edits";
+import type { BlockEdits, Done, Spot } from "./block-edits";
 
 export type AddingStep =
   | { name: "picker"; spot: Spot }
@@ -39,6 +40,8 @@ export interface Editor {
   /** The rows as they stand now. */
   listed(): Listed;
   setFolded(headingIds: string[], isFolded: boolean): void;
+  /** Steps over folded sections. Null when the blocks are there already. */
+  move(ids: readonly string[], to: Destination): Done | null;
   /** Null ends searching. */
   search(query: string | null): void;
   reveal(id: string | undefined): void;

@@ -1,6 +1,6 @@
 import { tz } from "@date-fns/tz";
 import { blockTitle } from "@fingerpost/rules/block-types";
-import { sectionsOf } from "@fingerpost/rules/folding";
+import { sectionsOf } from "@fingerpost/rules/sections";
 import { MAX_TITLE_CHARACTERS } from "@fingerpost/rules/limits";
 import { picturesIn } from "@fingerpost/rules/media";
 import type { Block, Page } from "@fingerpost/rules/page";

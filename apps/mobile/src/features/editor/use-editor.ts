@@ -2,6 +2,7 @@ import type { BlockType } from "@fingerpost/rules/block-types";
 import {
   blocksOfRows,
   foldedList,
+  pastFolds,
   type Tucked,
   withFolded,
   withUnfolded,
@@ -49,16 +50,30 @@ function createEditor(
 ): Editor {
   const edits = new BlockEdits(sync);
   const open = (sheet: EditorSheet | null): void => setState({ sheet });
-  const select: Editor["select"] = (ids) => setState({ selected: ids && new Set(ids) });
   const selectedIds = (): string[] => [...(getState().selected ?? [])];
   const listed = (): Listed => listOf(edits.blocks, getState());
+  const foldedSections = (): Listed["under"] => foldedList(edits.blocks, getState().tucked).under;
 
-  function setFolded(headingIds: string[], isFolded: boolean): void {
-    setState(({ tucked }) => ({
-      tucked: isFolded
-        ? withFolded(tucked, edits.blocks, headingIds)
-        : withUnfolded(tucked, headingIds),
-    }));
+  function unfold(headingIds: string[]): void {
+    if (headingIds.length > 0) setState({ tucked: withUnfolded(getState().tucked, headingIds) });
+  }
+
+  /** A folded section is selected whole or not at all, as its heading is. */
+  function fold(headingIds: string[]): void {
+    const tucked = withFolded(getState().tucked, edits.blocks, headingIds);
+    const { selected } = getState();
+    const after = foldedList(edits.blocks, tucked);
+    const rowIds = after.rows.map(({ id }) => id).filter((id) => selected?.has(id));
+    setState({ tucked, selected: selected && new Set(blocksOfRows(after, rowIds)) });
+  }
+
+  /** A search can select part of a folded section, which then opens. */
+  function select(ids: readonly string[] | null): void {
+    const selected = ids && new Set(ids);
+    setState({ selected });
+    for (const [heading, under] of foldedSections()) {
+      if (under.some((id) => selected?.has(id) !== selected?.has(heading))) unfold([heading]);
+    }
   }
 
   function hasRoomFor(type?: BlockType): boolean {
@@ -92,12 +107,18 @@ function createEditor(
       select([...selectedIds(), ...blocksOfRows(listed(), between)]);
     },
     listed,
-    setFolded,
+    setFolded: (headingIds, isFolded) => (isFolded ? fold(headingIds) : unfold(headingIds)),
+    move(ids, to) {
+      // A section that an earlier move opened must not close again under the owner's hand.
+      const folded = foldedSections();
+      unfold([...new Set(getState().tucked.values())].filter((heading) => !folded.has(heading)));
+      return edits.move(ids, pastFolds(listed(), edits.blocks, ids, to));
+    },
     search: (query) => setState({ query }),
     reveal(id) {
       if (!id) return;
       const heading = getState().tucked.get(id);
-      if (heading) setFolded([heading], false);
+      if (heading) unfold([heading]);
       // By the next frame the list holds the edit that was just made.
       requestAnimationFrame(() => list.current?.reveal(id));
     },

@@ -33,9 +33,10 @@ export function BookingSheet({ page, booking, isOver, onClose }: Props): ReactNo
   const block = page.blocks.find(({ id }) => id === blockId);
   const offered = block?.type === "booking" ? block.config.slots : [];
 
-  function withdrawTime(): void {
+  /** Gives the way to undo it. */
+  function withdrawTime(): () => void {
     const config = { slots: offered.filter((slot) => slot !== slotStart) };
-    sync.edit({ kind: "changeBlock", blockId, changes: { config } });
+    return sync.edit({ kind: "changeBlock", blockId, changes: { config } });
   }
 
   async function askToCancel(): Promise<void> {
@@ -46,9 +47,7 @@ export function BookingSheet({ page, booking, isOver, onClose }: Props): ReactNo
       cancelLabel: "Keep it",
       danger: true,
     });
-    if (!agreed) return;
-    if (!staysOffered) withdrawTime();
-    cancel.mutate();
+    if (agreed) cancel.mutate(undefined, { onError: staysOffered ? undefined : withdrawTime() });
   }
 
   return (

@@ -9,6 +9,7 @@ import type { ReactNode } from "react";
 import { useApi } from "../../lib/api";
 import { useOnline } from "../../lib/online";
 import { shareCsv } from "../../lib/share-file";
+import { statusOf } from "./sale-row";
 
 async function ordersCsv(api: Api, id: string): Promise<string> {
   const rows: CsvRow[] = [["createdAt", "name", "buyer", "amount", "currency", "status", "test"]];
@@ -19,14 +20,14 @@ async function ordersCsv(api: Api, id: string): Promise<string> {
       query: { cursor },
     });
     for (const order of read.orders) {
-      const { createdAt, name, buyerEmail, currency, status, isTest } = order;
+      const { createdAt, name, buyerEmail, currency, isTest } = order;
       rows.push([
         createdAt,
         name,
         buyerEmail,
         majorUnits(order),
         currency,
-        status,
+        statusOf(order),
         isTest ? "yes" : "no",
       ]);
     }

@@ -1,5 +1,5 @@
 import { blocksOfRows, indexOnPage } from "@fingerpost/rules/folding";
-import { sectionOf } from "@fingerpost/rules/ordering";
+import { sectionOf } from "@fingerpost/rules/sections";
 
 import type { Editor } from "../editor";
 import { offerUndo, speak } from "../feedback";
@@ -36,12 +36,12 @@ export function rowActionsOf(editor: Editor): RowActions {
     setHidden: (id, hidden) => void edits.setHidden([id], hidden),
     remove: (id) => offerUndo(edits.remove(blocksOf(id))),
     step(id, to, options) {
-      speak(edits.move(options?.withSection ? sectionOf(edits.blocks, id) : blocksOf(id), to));
+      speak(editor.move(options?.withSection ? sectionOf(edits.blocks, id) : blocksOf(id), to));
       editor.reveal(id);
     },
     drop(rowIds, rowsAbove) {
       const ids = blocksOf(...rowIds);
-      speak(edits.move(ids, indexOnPage(listed(), ids, rowsAbove)));
+      speak(editor.move(ids, indexOnPage(listed(), ids, rowsAbove)));
     },
   };
 }

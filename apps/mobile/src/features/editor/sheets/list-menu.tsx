@@ -1,4 +1,4 @@
-import { sectionsOf } from "@fingerpost/rules/folding";
+import { sectionsOf } from "@fingerpost/rules/sections";
 import type { Page } from "@fingerpost/rules/page";
 import { orderByTaps } from "@fingerpost/rules/stats/order";
 import { Menu, type MenuItem } from "@fingerpost/ui";

@@ -30,7 +30,7 @@ interface Props {
 
 function move({ ids, editor }: Props, to: Destination): void {
   editor.close();
-  offerUndo(editor.edits.move(ids, to));
+  offerUndo(editor.move(ids, to));
 }
 
 export function StepButtons(props: Props): ReactNode {

@@ -1,6 +1,6 @@
 import { blockTitle, isTappable } from "@fingerpost/rules/block-types";
 import { blocksOfRows } from "@fingerpost/rules/folding";
-import { sectionOf } from "@fingerpost/rules/ordering";
+import { sectionOf } from "@fingerpost/rules/sections";
 import type { Block, Page } from "@fingerpost/rules/page";
 import { countOf } from "@fingerpost/rules/text";
 import { Group, ListRow, Sheet } from "@fingerpost/ui";
@@ -21,6 +21,7 @@ export function RowMenu({ page, block, editor }: Props): ReactNode {
   const { edits, open, close } = editor;
   const listed = editor.listed();
   const ids = blocksOfRows(listed, [block.id]);
+  const spot = { below: edits.find(ids).at(-1) ?? block };
   const section = sectionOf(page.blocks, block.id);
   const hasSection = section.length > 1;
 
@@ -39,7 +40,7 @@ export function RowMenu({ page, block, editor }: Props): ReactNode {
 
   function duplicate(): void {
     const [present = block] = edits.find([block.id]);
-    if (editor.hasRoomFor(block.type)) editor.reveal(edits.duplicate(present)[0]);
+    if (editor.hasRoomFor(block.type)) editor.reveal(edits.duplicate(present, spot)[0]);
   }
 
   return (
@@ -77,7 +78,7 @@ export function RowMenu({ page, block, editor }: Props): ReactNode {
         <ListRow
           title="Add block below"
           icon="list-plus"
-          onPress={() => editor.startAdding({ below: block })}
+          onPress={() => editor.startAdding(spot)}
         />
         {isTappable(block) && page.publishedAt !== null && (
           <ListRow
