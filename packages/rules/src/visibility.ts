@@ -1,4 +1,10 @@
-import { BLOCKS, type ShownContent, shownContent, takesPayment } from "./block-types";
+import {
+  type BlockContent,
+  BLOCKS,
+  type ShownContent,
+  shownContent,
+  takesPayment,
+} from "./block-types";
 import { DEFAULT_DESIGN, type Design, designFeatures } from "./design/choices";
 import type { Block, Page } from "./page";
 import { hasFeature, planAt, type PlanId, PLANS } from "./plans";
@@ -9,6 +15,10 @@ type Profile = Pick<Page, "id" | "slug" | "title" | "bio" | "avatarUrl" | "timeZ
 export type PageContent = Profile &
   Design &
   Pick<Page, "blocks" | "plan" | "planExpiresAt" | "paymentsActive">;
+
+/** All that decides whether a block shows. */
+type Showable = BlockContent & Pick<Block, "id" | "hidden" | "showFrom" | "showUntil">;
+export type ShowableBlocks = Omit<PageContent, "blocks"> & { blocks: Showable[] };
 
 type VisibleBlock = { id: string } & ShownContent;
 
@@ -25,18 +35,18 @@ export type HiddenReason =
 
 const NOTHING_TO_PUBLISH = "Add a visible block first";
 
-function scheduleReason({ showFrom, showUntil }: Block, now: Date): HiddenReason | null {
+function scheduleReason({ showFrom, showUntil }: Showable, now: Date): HiddenReason | null {
   if (showUntil !== null && new Date(showUntil) <= now) return "ended";
   return showFrom !== null && new Date(showFrom) > now ? "notYet" : null;
 }
 
 /** Why visitors can't see a block, by block id. A block without an entry shows. */
-export function hiddenReasons(page: PageContent, now: Date): Map<string, HiddenReason> {
+export function hiddenReasons(page: ShowableBlocks, now: Date): Map<string, HiddenReason> {
   const allowed = PLANS[planAt(page, now)];
   const forSale = page.blocks.filter((block) => BLOCKS[block.type].forSale);
   const pastSellingLimit = new Set(forSale.slice(allowed.itemsForSale));
 
-  function reasonFor(block: Block, index: number): HiddenReason | null {
+  function reasonFor(block: Showable, index: number): HiddenReason | null {
     if (block.hidden) return "hidden";
     if (index >= allowed.blocks) return "pastBlockLimit";
     if (pastSellingLimit.has(block)) return "pastSellingLimit";

@@ -1,21 +1,36 @@
 import { blocks } from "@fingerpost/database/schema/pages";
+import { BLOCK_TYPES, type BlockContent, BLOCKS } from "@fingerpost/rules/block-types";
 import { inOrder, type Move, movedBlocks } from "@fingerpost/rules/edits";
 import { editTime } from "@fingerpost/rules/stamps";
-import { hiddenReasons, type PageContent } from "@fingerpost/rules/visibility";
+import { hiddenReasons, type ShowableBlocks } from "@fingerpost/rules/visibility";
 import { and, eq, inArray, not, or, sql } from "drizzle-orm";
 
 import type { Context } from "../context";
 import type { Member } from "../http/guard";
 import { recordMoves } from "../stats/record-moves";
 import { findPages } from "./load";
-import { blockFromRow } from "./rows";
 import { isChosen, lockPage, raiseVersion } from "./versions";
+
+const PAYING_TYPES = BLOCK_TYPES.filter((type) => BLOCKS[type].takesPayment);
+
+/** What orders a block and decides whether it shows. Whole rows are slow to read on a long page. */
+const COLUMNS = {
+  id: blocks.id,
+  type: blocks.type,
+  place: blocks.place,
+  stamps: blocks.stamps,
+  deleted: blocks.deleted,
+  hidden: blocks.hidden,
+  showFrom: sql<string | null>`to_json(${blocks.showFrom})`,
+  showUntil: sql<string | null>`to_json(${blocks.showUntil})`,
+  config: sql`case when ${inArray(blocks.type, PAYING_TYPES)} then ${blocks.config} end`,
+};
 
 function idsOf(rows: { id: string }[]): string[] {
   return rows.map(({ id }) => id);
 }
 
-function shownIds(page: PageContent, now: Date): string[] {
+function shownIds(page: ShowableBlocks, now: Date): string[] {
   const hidden = hiddenReasons(page, now);
   return idsOf(page.blocks).filter((id) => !hidden.has(id));
 }
@@ -35,24 +50,18 @@ export function moveBlocks(
     await lockPage(transaction, pageId);
     const now = context.now();
     const stored = await transaction
-      .select()
+      .select(COLUMNS)
       .from(blocks)
       .where(and(eq(blocks.pageId, pageId), or(not(blocks.deleted), isNamed)));
-    const rows = stored.map(blockFromRow);
+    const rows = stored as ((typeof stored)[number] & BlockContent)[];
     const before = inOrder(rows);
     const moved = movedBlocks(rows, move, editTime(updatedAt, now, rows));
     if (moved.length === 0) return idsOf(before);
 
-    const written = moved.map(({ id, place, stamps, updatedAt: at }) => ({
-      id,
-      place,
-      stamps,
-      at,
-    }));
     await transaction.execute(sql`
-      update ${blocks} set place = moved.place, stamps = moved.stamps, updated_at = moved.at
-      from jsonb_to_recordset(${JSON.stringify(written)})
-        as moved(id uuid, place text, stamps jsonb, at timestamptz)
+      update ${blocks} set place = moved.place, stamps = moved.stamps, updated_at = moved."updatedAt"
+      from jsonb_to_recordset(${JSON.stringify(moved)})
+        as moved(id uuid, place text, stamps jsonb, "updatedAt" timestamptz)
       where ${blocks.id} = moved.id and ${inArray(blocks.id, idsOf(moved))}`);
     await raiseVersion(transaction, { pageId });
     const after = inOrder(before, moved);
