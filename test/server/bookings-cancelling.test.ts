@@ -1,20 +1,10 @@
 import { MINUTE_MS } from "@fingerpost/rules/time";
-import { afterEach, expect, test } from "vitest";
+import { expect, test } from "vitest";
 
-import { sharedServer } from "../support/shared-server";
+import { sellingServer } from "../support/selling-server";
 import { booking, openShop, PRICE, slotAt } from "../support/shop";
 
-const server = await sharedServer();
-const { selling: provider, mail } = server.standIns;
-afterEach(() => void (provider.conditions.isDown = false));
-
-const shopOf = (...blocks) => openShop(server, { blocks });
-const subjects = async (to: string) => (await mail.sentTo(to)).map(({ subject }) => subject);
-
-async function pay({ payUrl = "" }) {
-  await provider.capture(payUrl);
-  await provider.sendWebhook(payUrl, "payment_link.paid");
-}
+const { server, provider, mail, shopOf, subjects, pay } = await sellingServer();
 
 test("a past booking's receipt still gives its time once the page is gone", async () => {
   const shop = await shopOf(booking(PRICE));

@@ -3,24 +3,14 @@ import { randomUUID } from "node:crypto";
 import { bookings } from "@fingerpost/database/schema/selling";
 import { MINUTE_MS } from "@fingerpost/rules/time";
 import { eq } from "drizzle-orm";
-import { afterEach, expect, test } from "vitest";
+import { expect, test } from "vitest";
 
 import { checkedApi } from "../support/checked-api";
-import { sharedServer } from "../support/shared-server";
+import { sellingServer } from "../support/selling-server";
 import { booking, openShop, PRICE, slotAt } from "../support/shop";
 
-const server = await sharedServer();
-const { selling: provider, mail } = server.standIns;
+const { server, provider, mail, shopOf, subjects, pay } = await sellingServer();
 const { db } = server.context;
-afterEach(() => void (provider.conditions.isDown = false));
-
-const shopOf = (...blocks) => openShop(server, { blocks });
-const subjects = async (to: string) => (await mail.sentTo(to)).map(({ subject }) => subject);
-
-async function pay({ payUrl = "" }) {
-  await provider.capture(payUrl);
-  await provider.sendWebhook(payUrl, "payment_link.paid");
-}
 
 test("a free booking confirms at once, in each side's zone and with a calendar file", async () => {
   const shop = await shopOf(booking());

@@ -1,16 +1,13 @@
 import { orders, paymentAccounts } from "@fingerpost/database/schema/selling";
 import { DAY_MS, HOUR_MS } from "@fingerpost/rules/time";
 import { eq } from "drizzle-orm";
-import { afterEach, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
-import { sharedServer } from "../support/shared-server";
+import { sellingServer } from "../support/selling-server";
 import { NOTE, openShop, paidLink, PRIVATE_URL, product, tip } from "../support/shop";
 
-const server = await sharedServer();
-const { selling: provider, mail } = server.standIns;
-afterEach(() => void (provider.conditions.isDown = false));
+const { server, provider, mail, shopOf } = await sellingServer();
 
-const shopOf = (...blocks) => openShop(server, { blocks });
 const webhookOf = async ({ api }) => (await api.getPayments()).account.webhook;
 const press = (payUrl: string, outcome: string) =>
   fetch(payUrl, { method: "POST", body: new URLSearchParams({ outcome }), redirect: "manual" });

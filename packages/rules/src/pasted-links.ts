@@ -84,17 +84,14 @@ function repeated(names: (string | undefined)[]): Set<string | undefined> {
 
 /** Links without a title get their site's name, or their path's where only that tells them apart. */
 function withTitles(links: (Omit<PastedLink, "title"> & { title?: string })[]): PastedLink[] {
-  const untitled = links.filter(({ title }) => !title).map(({ url }) => url);
-  const [sites, paths] = [
-    repeated(untitled.map(suggestedTitle)),
-    repeated(untitled.map(titleFromPath)),
-  ];
-
-  function titleFor(url: string): string {
-    const [site, path] = [suggestedTitle(url), titleFromPath(url)];
-    return path && sites.has(site) && !paths.has(path) ? path : site;
-  }
-  return links.map((link) => ({ ...link, title: link.title ?? titleFor(link.url) }));
+  const sites = links.map(({ title, url }) => (title ? "" : suggestedTitle(url)));
+  const paths = links.map(({ title, url }) => (title ? undefined : titleFromPath(url)));
+  const [repeatedSites, repeatedPaths] = [repeated(sites), repeated(paths)];
+  return links.map((link, index) => {
+    const [site = "", path] = [sites[index], paths[index]];
+    const tellsApart = path && repeatedSites.has(site) && !repeatedPaths.has(path);
+    return { ...link, title: link.title ?? (tellsApart ? path : site) };
+  });
 }
 
 /**
